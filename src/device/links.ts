@@ -1,0 +1,8 @@
+export interface Links {
+  /** Whether an installed app handles `url`. Never rejects. */
+  canOpenUrl(url: string): Promise<boolean>;
+  /** Resolves to false when no app opened `url`. Never rejects. */
+  openUrl(url: string): Promise<boolean>;
+  /** Opens this app's page in the system settings. */
+  openSystemSettings(): Promise<void>;
+}
