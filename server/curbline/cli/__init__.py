@@ -1,0 +1,3 @@
+from curbline.cli.main import app
+
+__all__ = ["app"]

@@ -1,0 +1,13 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from curbline.core.models import Base
+
+
+class AppliedOp(Base):
+    __tablename__ = "applied_ops"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("drivers.id"))

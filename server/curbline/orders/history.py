@@ -1,0 +1,90 @@
+"""Loads orders' history records, and derives time on site from them."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curbline.core.queries import is_any_of
+from curbline.orders.enums import ClockEventType
+from curbline.orders.history_models import (
+    ClockEvent,
+    CustomerMessage,
+    HistoryRecord,
+    Note,
+    Outcome,
+    Photo,
+    Signature,
+)
+
+RecordT = TypeVar("RecordT", bound=HistoryRecord)
+
+
+@dataclass
+class OrderHistory:
+    """Each list is in the order that the server received its records."""
+
+    notes: list[Note]
+    photos: list[Photo]
+    signatures: list[Signature]
+    clock_events: list[ClockEvent]
+    outcomes: list[Outcome]
+    messages: list[CustomerMessage]
+
+
+async def get_order_history(session: AsyncSession, order_id: UUID) -> OrderHistory:
+    histories = await get_order_histories(session, [order_id])
+    return histories[order_id]
+
+
+async def get_order_histories(
+    session: AsyncSession, order_ids: Sequence[UUID]
+) -> dict[UUID, OrderHistory]:
+    if not order_ids:
+        return {}
+    notes = await get_records_by_order(session, Note, order_ids)
+    photos = await get_records_by_order(session, Photo, order_ids)
+    signatures = await get_records_by_order(session, Signature, order_ids)
+    clock_events = await get_records_by_order(session, ClockEvent, order_ids)
+    outcomes = await get_records_by_order(session, Outcome, order_ids)
+    messages = await get_records_by_order(session, CustomerMessage, order_ids)
+    return {
+        order_id: OrderHistory(
+            notes=notes[order_id],
+            photos=photos[order_id],
+            signatures=signatures[order_id],
+            clock_events=clock_events[order_id],
+            outcomes=outcomes[order_id],
+            messages=messages[order_id],
+        )
+        for order_id in order_ids
+    }
+
+
+async def get_records_by_order(
+    session: AsyncSession, model: type[RecordT], order_ids: Sequence[UUID]
+) -> defaultdict[UUID, list[RecordT]]:
+    records = await session.scalars(
+        select(model).where(is_any_of(model.order_id, order_ids)).order_by(model.insertion_index)
+    )
+    records_by_order = defaultdict(list)
+    for record in records:
+        records_by_order[record.order_id].append(record)
+    return records_by_order
+
+
+def get_time_on_site_seconds(clock_events: Sequence[ClockEvent]) -> int:
+    """Sum the time from each In to its earliest Out. A pair is never negative."""
+    clock_ins = [event for event in clock_events if event.type is ClockEventType.IN]
+    clock_outs = [event for event in clock_events if event.type is ClockEventType.OUT]
+    time_on_site = timedelta()
+    for clock_in in clock_ins:
+        out_times = [event.at for event in clock_outs if event.clock_in_id == clock_in.id]
+        if out_times:
+            time_on_site += max(min(out_times) - clock_in.at, timedelta())
+    return int(time_on_site.total_seconds())

@@ -1,0 +1,29 @@
+"""Changes to an order's status and assignment. The caller records each with `revisions`."""
+
+from datetime import UTC, datetime
+from uuid import UUID
+
+from curbline.orders.enums import OrderStatus
+from curbline.orders.models import Order, generate_tracking_token
+
+
+def assign_order(order: Order, driver_id: UUID) -> None:
+    if order.last_driver_id not in (None, driver_id):
+        # The goods are not on this driver's truck, and the old link must not show their location.
+        order.status = OrderStatus.READY
+        order.tracking_token = generate_tracking_token()
+    order.assigned_driver_id = driver_id
+    order.last_driver_id = driver_id
+
+
+def finish_order(order: Order, driver_id: UUID, status: OrderStatus) -> None:
+    """Set `status`, Complete or Undeliverable, and assign the order to the driver who set it."""
+    order.status = status
+    order.finished_at = datetime.now(UTC)
+    order.assigned_driver_id = driver_id
+    order.last_driver_id = driver_id
+
+
+def remove_order(order: Order) -> None:
+    order.status = OrderStatus.REMOVED
+    order.assigned_driver_id = None
