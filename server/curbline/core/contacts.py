@@ -7,6 +7,7 @@ from email_validator import validate_email
 
 MIN_PHONE_DIGITS = 7
 MAX_PHONE_DIGITS = 15
+MAX_PHONE_LENGTH = 64
 MAX_EMAIL_LENGTH = 254
 
 PHONE_PATTERN = re.compile(
@@ -24,6 +25,8 @@ PHONE_PATTERN = re.compile(
 
 def get_dialable_phone(phone: str) -> str | None:
     """Return the digits of `phone` with any leading plus sign, or None if it is not one number."""
+    if len(phone) > MAX_PHONE_LENGTH:
+        return None
     match = PHONE_PATTERN.fullmatch(unicodedata.normalize("NFKC", phone))
     if match is None:
         return None

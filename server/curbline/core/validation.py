@@ -1,12 +1,19 @@
-"""Formats Pydantic's validation errors for API responses and the command line."""
+"""Input checks, and the text of their errors in API responses and on the command line."""
 
 import re
-from collections.abc import Mapping, Sequence
+from collections import Counter
+from collections.abc import Hashable, Iterable, Mapping, Sequence
 from typing import Any
 
 MAX_REPORTED_ERRORS = 10
 MAX_REPORTED_VALUE_LENGTH = 60
 SECRET_FIELD_PATTERN = re.compile(r"(password|hash|token|secret|api_?key|url)$", re.IGNORECASE)
+
+
+def validate_unique(field_name: str, values: Iterable[Hashable]) -> None:
+    for value, count in Counter(values).items():
+        if count > 1:
+            raise ValueError(f"{field_name} '{value}' appears {count} times")
 
 
 def format_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
@@ -21,7 +28,7 @@ def _format_error(error: Mapping[str, Any]) -> str:
         return f"body: Invalid JSON ({error['ctx']['error']})"
 
     field_path = ".".join(str(part) for part in error["loc"]).removeprefix("body.")
-    description = f"{field_path}: {error['msg']}"
+    description = f"{field_path}: {error['msg'].removeprefix('Value error, ')}"
     # An object, a list or the raw body can contain a secret at any depth.
     is_scalar = isinstance(error["input"], str | int | float) and field_path != "body"
     if not is_scalar or SECRET_FIELD_PATTERN.search(field_path):

@@ -31,6 +31,11 @@ class OrderChange:
     """The order's `assigned_driver_id` before the change."""
 
 
+def resolve_cursor(tenant: Tenant, since: int) -> int:
+    """Restart from 0 if `since` is ahead of the tenant, as it is after restoring a backup."""
+    return 0 if since > tenant.revision else since
+
+
 async def lock_tenant(session: AsyncSession, tenant_id: UUID) -> Tenant:
     # FOR NO KEY UPDATE: FOR UPDATE would also block inserts that reference the tenant.
     return await session.get_one(

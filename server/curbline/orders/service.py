@@ -11,6 +11,7 @@ from curbline.core.errors import NotFoundError
 from curbline.core.queries import is_any_of
 from curbline.orders.models import Order, OrderAssignment
 from curbline.orders.responses import build_order_responses
+from curbline.orders.revisions import resolve_cursor
 from curbline.orders.schemas import OrderDeltaResponse
 
 FINISHED_ORDER_VISIBILITY = timedelta(hours=36)
@@ -60,10 +61,7 @@ async def get_order_delta(
 ) -> OrderDeltaResponse:
     """`driver.tenant` must come from the session's snapshot, or its revision could skip orders."""
     tenant = driver.tenant
-    if since > tenant.revision:
-        # The database was restored from a backup that predates the device's cursor.
-        since = 0
-
+    since = resolve_cursor(tenant, since)
     result = await session.execute(
         select(Order.id, Order.revision)
         .where(is_readable_by(driver.id))

@@ -3,8 +3,15 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
+from curbline.core.errors import UnprocessableError
 from curbline.orders.enums import OrderStatus
 from curbline.orders.models import Order, generate_tracking_token
+
+
+def check_not_finished(order: Order) -> None:
+    if order.is_finished:
+        message = f"Order {order.id} already has the final status {order.status}"
+        raise UnprocessableError("order_already_final", message)
 
 
 def assign_order(order: Order, driver_id: UUID) -> None:
@@ -26,4 +33,10 @@ def finish_order(order: Order, driver_id: UUID, status: OrderStatus) -> None:
 
 def remove_order(order: Order) -> None:
     order.status = OrderStatus.REMOVED
+    order.assigned_driver_id = None
+
+
+def reset_order(order: Order) -> None:
+    order.status = OrderStatus.READY
+    order.finished_at = None
     order.assigned_driver_id = None
