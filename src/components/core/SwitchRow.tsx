@@ -6,7 +6,7 @@ import { playLightHaptic } from '@/device/haptics';
 import { ListRow, type ListRowContent } from './ListRow';
 import { Touchable } from './Touchable';
 
-const TRACK_COLORS = { false: palette.controlOff, true: palette.primary };
+const TRACK_COLORS = { false: palette.controlOff, true: palette.success };
 
 interface SwitchRowProps extends ListRowContent {
   value: boolean;

@@ -16,7 +16,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 7000;
+const LONG_DURATION_MS = 6000;
 const SLIDE_DISTANCE_DP = 24;
 const INLINE_ACTION_MIN_WIDTH_DP = 360;
 
