@@ -1,3 +1,14 @@
 from fastapi import APIRouter
 
+from curbline.accounts.dependencies import CurrentDriver
+from curbline.accounts.shift_schemas import ShiftRequest
+from curbline.accounts.shift_service import update_shift
+from curbline.core.dependencies import SessionDep
+
 router = APIRouter(tags=["shift"])
+
+
+@router.put("/shift", status_code=204)
+async def put_shift(body: ShiftRequest, driver: CurrentDriver, session: SessionDep) -> None:
+    """A request with an older `changedAt` than the stored one turns nothing on."""
+    await update_shift(session, driver, body)

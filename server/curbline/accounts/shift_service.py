@@ -1,12 +1,49 @@
-from sqlalchemy import update
+"""Records whether a driver is on the clock and sharing their location."""
+
+from datetime import UTC, datetime
+
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.accounts.models import Driver, DriverShift
+from curbline.accounts.shift_schemas import ShiftMessage, ShiftRequest
+from curbline.events.publisher import Event, get_tenant_topic, publish_events
+
+
+async def update_shift(session: AsyncSession, driver: Driver, request: ShiftRequest) -> None:
+    # Unclamped, one future-dated request would make every later request look older.
+    changed_at = min(request.changed_at.astimezone(UTC), datetime.now(UTC))
+    await session.execute(
+        insert(DriverShift)
+        .values(driver_id=driver.id, on_clock=False, sharing=False, changed_at=changed_at)
+        .on_conflict_do_nothing()
+    )
+    shift = await session.get_one(DriverShift, driver.id, with_for_update=True)
+
+    on_clock = request.on_clock
+    sharing = request.on_clock and request.sharing
+    if changed_at < shift.changed_at:
+        # An older request turns nothing on, but a device with a slow clock can still stop sharing.
+        on_clock = on_clock and shift.on_clock
+        sharing = sharing and shift.sharing
+    else:
+        shift.changed_at = changed_at
+    await _set_shift_state(session, driver, shift, on_clock=on_clock, sharing=sharing)
 
 
 async def end_shift(session: AsyncSession, driver: Driver) -> None:
-    await session.execute(
-        update(DriverShift)
-        .where(DriverShift.driver_id == driver.id)
-        .values(on_clock=False, sharing=False)
-    )
+    """Keep `changed_at`, so that a device with a slow clock can start the next shift at once."""
+    shift = await session.get(DriverShift, driver.id, with_for_update=True)
+    if shift is not None:
+        await _set_shift_state(session, driver, shift, on_clock=False, sharing=False)
+
+
+async def _set_shift_state(
+    session: AsyncSession, driver: Driver, shift: DriverShift, *, on_clock: bool, sharing: bool
+) -> None:
+    if (shift.on_clock, shift.sharing) == (on_clock, sharing):
+        return
+    shift.on_clock = on_clock
+    shift.sharing = sharing
+    event = Event(get_tenant_topic(driver.tenant_id), ShiftMessage.model_validate(shift))
+    await publish_events(session, [event])

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curbline.accounts.models import Driver, DriverShift
 from curbline.core.queries import is_any_of
 from curbline.core.schemas import ApiModel
+from curbline.locations.schemas import LocationResponse
 from curbline.locations.service import get_last_locations
 
 
@@ -19,13 +20,6 @@ class DriverShiftResponse(ApiModel):
     changed_at: datetime | None
 
 
-class LastLocationResponse(ApiModel):
-    lat: float
-    lng: float
-    accuracy_m: float | None
-    at: datetime
-
-
 class DriverResponse(ApiModel):
     id: UUID
     username: str
@@ -33,7 +27,7 @@ class DriverResponse(ApiModel):
     display_name: str
     active: bool
     shift: DriverShiftResponse
-    last_location: LastLocationResponse | None
+    last_location: LocationResponse | None
 
 
 class DriverListResponse(ApiModel):

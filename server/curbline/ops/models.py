@@ -11,3 +11,6 @@ class AppliedOp(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("drivers.id"))
+    kind: Mapped[str]
+    order_id: Mapped[UUID]
+    """Not a foreign key: the row is inserted before the order is looked up."""

@@ -48,6 +48,8 @@ def upgrade() -> None:
         "applied_ops",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["driver_id"], ["drivers.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
