@@ -54,6 +54,7 @@ async def delete_expired_rows(database: Database) -> None:
     for delete_rows in (delete_expired_sessions, delete_expired_sign_in_attempts, delete_old_pings):
         async with database.begin() as session:
             await delete_rows(session, now)
+    logger.info("expired_rows_deleted")
 
 
 def _start_cleanup_scheduler(database: Database) -> AsyncIOScheduler:

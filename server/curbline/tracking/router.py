@@ -20,7 +20,7 @@ _templates = Environment(
 )
 
 
-@router.get("/t/{tracking_token}", response_class=HTMLResponse)
+@router.get("/t/{tracking_token:path}", response_class=HTMLResponse)
 async def get_tracking_page(
     tracking_token: str,
     session: SessionDep,

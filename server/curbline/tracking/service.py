@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curbline.accounts.models import Driver, DriverShift, Tenant
+from curbline.accounts.models import Driver, Tenant
 from curbline.core.contacts import get_dialable_phone
 from curbline.locations.service import get_last_locations
 from curbline.messages.formatting import format_local_time
@@ -56,9 +56,6 @@ async def _format_finish_time(session: AsyncSession, order: Order, time_zone: st
 async def _find_truck(session: AsyncSession, order: Order) -> Truck | None:
     """Return None unless the assigned driver is sharing and has sent a ping."""
     driver = await session.get_one(Driver, order.assigned_driver_id)
-    shift = await session.get(DriverShift, driver.id)
-    if shift is None or not shift.sharing:
-        return None
     ping = (await get_last_locations(session, [driver.id])).get(driver.id)
     if ping is None:
         return None

@@ -1,5 +1,6 @@
 """The line item table and the totals under it."""
 
+from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.platypus import Flowable, LongTable
 
@@ -9,8 +10,8 @@ from curbline.messages.pdf.document import OrderDocument
 from curbline.messages.pdf.styles import build_paragraph
 from curbline.orders.models import LineItem
 
-MIN_NUMBER_WIDTH = 56
-COLUMN_GAP = 20
+MIN_NUMBER_WIDTH = 72
+COLUMN_GAP = 14
 
 HEADER_ROW = 0
 LAST_ITEM_ROW = -4
@@ -37,6 +38,7 @@ TABLE_STYLE = [
     ("TEXTCOLOR", (2, SUBTOTAL_ROW), (2, TAX_ROW), styles.MUTED_COLOR),
     ("FONT", (0, TOTAL_ROW), (-1, TOTAL_ROW), styles.BOLD_FONT, styles.HEADING.fontSize),
     ("TEXTCOLOR", (3, TOTAL_ROW), (3, TOTAL_ROW), styles.ACCENT_COLOR),
+    ("NOSPLIT", (0, LAST_ITEM_ROW), (-1, TOTAL_ROW)),
 ]
 
 
@@ -54,7 +56,9 @@ def build_line_item_table(document: OrderDocument, width: float) -> LongTable:
     number_widths = [
         _measure_column(quantities),
         _measure_column(unit_prices),
-        _measure_column([*line_totals, subtotal, tax, total]),
+        max(
+            _measure_column([*line_totals, subtotal, tax]), _measure_column([total], styles.HEADING)
+        ),
     ]
     return LongTable(
         [
@@ -67,8 +71,7 @@ def build_line_item_table(document: OrderDocument, width: float) -> LongTable:
         colWidths=[width - sum(number_widths), *number_widths],
         style=TABLE_STYLE,
         repeatRows=1,
-        # The totals stay on one page with the last item.
-        rowSplitRange=(1, LAST_ITEM_ROW),
+        splitInRow=True,
     )
 
 
@@ -77,7 +80,7 @@ def _build_description(item: LineItem) -> list[Flowable]:
     return [name, build_paragraph(item["sku"], styles.CAPTION)] if item["sku"] else [name]
 
 
-def _measure_column(cells: list[str]) -> float:
-    """Return a width that fits each of `cells` on one line in the table's largest font."""
-    widths = [stringWidth(cell, styles.BOLD_FONT, styles.HEADING.fontSize) for cell in cells]
-    return float(max([MIN_NUMBER_WIDTH, *widths])) + COLUMN_GAP
+def _measure_column(cells: list[str], style: ParagraphStyle = styles.BODY) -> float:
+    """Return a width that fits each of `cells` on one line."""
+    widths = [stringWidth(cell, style.fontName, style.fontSize) + COLUMN_GAP for cell in cells]
+    return float(max([MIN_NUMBER_WIDTH, *widths]))

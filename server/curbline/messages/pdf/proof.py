@@ -31,7 +31,11 @@ def build_proof_section(document: OrderDocument, width: float) -> list[Flowable]
     is_delivered = document.outcome is not None and document.outcome.is_delivered
     title = "Proof of delivery" if is_delivered else "Recorded by your driver"
     heading = build_paragraph(title, styles.HEADING)
-    return [Spacer(0, styles.SECTION_GAP), KeepTogether([heading, rows[0]]), *rows[1:]]
+    return [
+        Spacer(0, styles.SECTION_GAP),
+        KeepTogether([heading, rows[0]]),
+        *[KeepTogether([row]) for row in rows[1:]],
+    ]
 
 
 def _list_images(document: OrderDocument) -> list[tuple[Path, str]]:

@@ -68,6 +68,7 @@ def build_columns(
         [columns],
         colWidths=widths,
         hAlign="LEFT",
+        splitInRow=True,
         style=[
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
             *[(command, (0, 0), (-1, -1), padding) for command in paddings],

@@ -1,0 +1,121 @@
+"""Runs `curbline worker` as a real process."""
+
+import asyncio
+import os
+import sys
+from datetime import UTC, datetime, timedelta
+from pathlib import Path
+
+import pytest
+from sqlalchemy import func, select, update
+
+from curbline.accounts.models import DriverSession, SignInAttemptCounter
+from curbline.locations.models import LocationPing
+from curbline.orders.history_models import CustomerMessage
+from tests.messages.api import load_results, request_email, request_sms
+from tests.support.builders import insert_rows
+
+CURBLINE_EXECUTABLE = Path(sys.executable).with_name("curbline")
+PROCESS_TIMEOUT_SECONDS = 60
+
+
+@pytest.fixture
+async def start_worker(settings):
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
+        "PUBLIC_URL": settings.public_url,
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "SMTP_URL": settings.smtp_url,
+        "SMS_GATEWAY_URL": settings.sms_gateway_url,
+    }
+    workers = []
+
+    async def start_process():
+        worker = await asyncio.create_subprocess_exec(
+            CURBLINE_EXECUTABLE, "worker", env=environment, stdout=asyncio.subprocess.PIPE
+        )
+        workers.append(worker)
+        await wait_for_log_event(worker, "worker_started")
+        return worker
+
+    yield start_process
+    for worker in workers:
+        if worker.returncode is None:
+            worker.kill()
+        await worker.communicate()
+
+
+async def wait_for_log_event(worker, event):
+    await asyncio.wait_for(worker.stdout.readuntil(event.encode()), PROCESS_TIMEOUT_SECONDS)
+
+
+async def count_rows(database, model):
+    async with database.begin() as session:
+        return await session.scalar(select(func.count()).select_from(model))
+
+
+async def test_stalled_smtp_server_does_not_delay_sms(
+    driver_client, assigned_order, start_worker, smtp_server, sms_gateway
+):
+    smtp_server.greeting_allowed.clear()
+    for _ in range(5):
+        await request_email(driver_client, assigned_order)
+    await start_worker()
+    await smtp_server.wait_for_connection()
+
+    await request_sms(driver_client, assigned_order)
+
+    assert (await sms_gateway.receive_request())["to"] == "2025550143"
+
+
+async def test_sigterm_finishes_the_send_in_flight(
+    database, driver_client, assigned_order, start_worker, sms_gateway
+):
+    sms_gateway.response_allowed.clear()
+    await request_sms(driver_client, assigned_order)
+    worker = await start_worker()
+    await sms_gateway.receive_request()
+
+    worker.terminate()
+    await wait_for_log_event(worker, "worker_stopping")
+    sms_gateway.response_allowed.set()
+
+    assert await asyncio.wait_for(worker.wait(), PROCESS_TIMEOUT_SECONDS) == 0
+    assert await load_results(database) == [("Sent", None)]
+
+
+async def test_next_worker_sends_a_killed_workers_message(
+    database, driver_client, assigned_order, start_worker, sms_gateway
+):
+    sms_gateway.response_allowed.clear()
+    await request_sms(driver_client, assigned_order)
+    worker = await start_worker()
+    first_request = await sms_gateway.receive_request()
+    worker.kill()
+    await worker.wait()
+    expire_lease = update(CustomerMessage).values(next_attempt_at=datetime.now(UTC))
+    async with database.begin() as session:
+        await session.execute(expire_lease)
+
+    await start_worker()
+
+    assert (await sms_gateway.receive_request())["text"] == first_request["text"]
+
+
+async def test_worker_deletes_only_expired_rows(database, driver, start_worker):
+    now = datetime.now(UTC)
+    for expires_at in [now - timedelta(hours=1), now + timedelta(hours=1)]:
+        pinged_at = expires_at - timedelta(days=30)
+        await insert_rows(
+            database,
+            DriverSession(driver_id=driver.id, expires_at=expires_at),
+            SignInAttemptCounter(key_hash=str(expires_at), attempt_count=1, expires_at=expires_at),
+            LocationPing(driver_id=driver.id, lat=41, lng=-72, at=pinged_at, received_at=pinged_at),
+        )
+
+    await wait_for_log_event(await start_worker(), "expired_rows_deleted")
+
+    assert await count_rows(database, DriverSession) == 1
+    assert await count_rows(database, SignInAttemptCounter) == 1
+    assert await count_rows(database, LocationPing) == 1
