@@ -1,5 +1,6 @@
 """Assembles the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from importlib.metadata import version
@@ -29,7 +30,10 @@ from curbline.tracking import router as tracking_router
 def create_app_from_environment() -> FastAPI:
     """The factory that uvicorn calls in each API process."""
     configure_logging()
-    return create_app(Settings())
+    app = create_app(Settings())
+    # Otherwise each full collection traverses every imported module, stalling all requests.
+    gc.freeze()
+    return app
 
 
 def create_app(settings: Settings) -> FastAPI:

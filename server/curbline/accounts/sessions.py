@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
 from babel.numbers import get_currency_precision
-from sqlalchemy import delete, or_, select, update
+from sqlalchemy import bindparam, delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -26,6 +26,14 @@ from curbline.accounts.tokens import (
 from curbline.core.contacts import get_dialable_phone
 from curbline.core.errors import ForbiddenError, UnauthorizedError
 from curbline.core.settings import Settings
+
+# Built once: every request runs it, and building a statement costs as much as running it.
+SESSION_DRIVER_QUERY = (
+    select(Driver)
+    .join(DriverSession)
+    .where(DriverSession.id == bindparam("driver_session_id"), Driver.active)
+    .options(joinedload(Driver.tenant, innerjoin=True))
+)
 
 
 async def sign_in(
@@ -85,12 +93,7 @@ async def delete_expired_sessions(session: AsyncSession, now: datetime) -> None:
 
 async def get_session_driver(session: AsyncSession, driver_session_id: UUID) -> Driver:
     """Return the session's driver, with `tenant` loaded."""
-    driver = await session.scalar(
-        select(Driver)
-        .join(DriverSession)
-        .where(DriverSession.id == driver_session_id, Driver.active)
-        .options(joinedload(Driver.tenant, innerjoin=True))
-    )
+    driver = await session.scalar(SESSION_DRIVER_QUERY, {"driver_session_id": driver_session_id})
     if driver is None:
         raise UnauthorizedError("invalid_token", "The token's session has been revoked")
     return driver

@@ -1,6 +1,8 @@
 """The `curbline` command."""
 
 import asyncio
+import signal
+import sys
 from typing import Annotated
 
 import structlog
@@ -51,6 +53,8 @@ def serve_api(
     load_settings(Settings)
     configure_logging()
     logger.info("server_starting", host=host, port=port, workers=workers)
+    # After a graceful shutdown, uvicorn raises the signal again; the default status would be 143.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
     uvicorn.run(
         "curbline.app:create_app_from_environment",
         factory=True,

@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from functools import partial
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import event, exc
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
@@ -41,6 +42,7 @@ class Database:
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
             hide_parameters=True,
+            json_deserializer=from_json,
         )
         self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
         event.listen(self.engine.sync_engine, "checkout", _discard_closed_connection)

@@ -7,10 +7,9 @@ from datetime import timedelta
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curbline.core.queries import is_any_of
 from curbline.orders.enums import ClockEventType
 from curbline.orders.history_models import (
     ClockEvent,
@@ -23,6 +22,13 @@ from curbline.orders.history_models import (
 )
 
 RecordT = TypeVar("RecordT", bound=HistoryRecord)
+
+RECORD_QUERIES: dict[type[HistoryRecord], Executable] = {
+    model: select(model)
+    .where(model.order_id == any_(bindparam("order_ids")))
+    .order_by(model.insertion_index)
+    for model in (Note, Photo, Signature, ClockEvent, Outcome, CustomerMessage)
+}
 
 
 @dataclass
@@ -69,9 +75,7 @@ async def get_order_histories(
 async def get_records_by_order(
     session: AsyncSession, model: type[RecordT], order_ids: Sequence[UUID]
 ) -> defaultdict[UUID, list[RecordT]]:
-    records = await session.scalars(
-        select(model).where(is_any_of(model.order_id, order_ids)).order_by(model.insertion_index)
-    )
+    records = await session.scalars(RECORD_QUERIES[model], {"order_ids": order_ids})
     records_by_order = defaultdict(list)
     for record in records:
         records_by_order[record.order_id].append(record)

@@ -10,9 +10,9 @@ from curbline.core.dependencies import SessionDep, SettingsDep
 from curbline.core.schemas import Revision
 from curbline.events.publisher import get_driver_topic
 from curbline.events.socket import Subscriber, serve_event_socket
+from curbline.orders.delta import get_order_delta
 from curbline.orders.revisions import ROUTE_CHANGED_MESSAGE
 from curbline.orders.schemas import OrderDeltaResponse, PushCredentials
-from curbline.orders.service import get_order_delta
 
 router = APIRouter(tags=["orders"])
 

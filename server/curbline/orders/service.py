@@ -3,16 +3,11 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curbline.accounts.models import Driver
 from curbline.core.errors import NotFoundError
-from curbline.core.queries import is_any_of
 from curbline.orders.models import Order, OrderAssignment
-from curbline.orders.responses import build_order_responses
-from curbline.orders.revisions import resolve_cursor
-from curbline.orders.schemas import OrderDeltaResponse
 
 FINISHED_ORDER_VISIBILITY = timedelta(hours=36)
 ROUTE_SORT_COLUMNS = (Order.sequence, Order.order_number, Order.id)
@@ -47,38 +42,12 @@ async def find_ever_assigned_order(
     )
 
 
-def is_readable_by(driver_id: UUID) -> ColumnElement[bool]:
+def is_readable_by(driver_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """The condition for a driver's open and recently finished orders."""
-    finished_after = datetime.now(UTC) - FINISHED_ORDER_VISIBILITY
+    finished_after: BindParameter[datetime] = bindparam(
+        "finished_after", callable_=lambda: datetime.now(UTC) - FINISHED_ORDER_VISIBILITY
+    )
     return and_(
         Order.assigned_driver_id == driver_id,
         or_(Order.finished_at.is_(None), Order.finished_at > finished_after),
     )
-
-
-async def get_order_delta(
-    session: AsyncSession, driver: Driver, since: int, public_url: str
-) -> OrderDeltaResponse:
-    """`driver.tenant` must come from the session's snapshot, or its revision could skip orders."""
-    tenant = driver.tenant
-    since = resolve_cursor(tenant, since)
-    result = await session.execute(
-        select(Order.id, Order.revision)
-        .where(is_readable_by(driver.id))
-        .order_by(*ROUTE_SORT_COLUMNS)
-    )
-    revision_by_id = dict(result.all())
-    changed_ids = [order_id for order_id, revision in revision_by_id.items() if revision > since]
-    changed_orders = await _get_sorted_orders(session, changed_ids)
-    return OrderDeltaResponse(
-        revision=tenant.revision,
-        order_ids=list(revision_by_id),
-        orders=await build_order_responses(session, changed_orders, tenant, public_url),
-    )
-
-
-async def _get_sorted_orders(session: AsyncSession, order_ids: list[UUID]) -> list[Order]:
-    if not order_ids:
-        return []
-    query = select(Order).where(is_any_of(Order.id, order_ids)).order_by(*ROUTE_SORT_COLUMNS)
-    return list(await session.scalars(query))
