@@ -1,11 +1,6 @@
 /** `granted` and `approximate` both include the background permission. */
 export type LocationAccess =
-  | 'granted'
-  | 'approximate'
-  | 'foregroundOnly'
-  | 'denied'
-  | 'undetermined'
-  | 'servicesOff';
+  'granted' | 'approximate' | 'foregroundOnly' | 'denied' | 'undetermined' | 'servicesOff';
 
 /** Fixes reach `handleLocationFixes` through the background task, not through this interface. */
 export interface LocationTracker {

@@ -17,6 +17,8 @@ export interface PhoneState extends DeviceInfo {
   /** The driver's answer to the system's location prompts. */
   locationPromptResult: LocationAccess;
   isTrackingLocation: boolean;
+  /** Whether the preview emits fixes along the route while location is tracked. */
+  isDriving: boolean;
   notificationPermission: NotificationPermission;
   /** The driver's answer to the system's notification prompt. */
   notificationPromptResult: NotificationPermission;
@@ -42,6 +44,7 @@ export function createPhoneStore(initialState: Partial<PhoneState> = {}): PhoneS
     locationAccess: 'undetermined',
     locationPromptResult: 'granted',
     isTrackingLocation: false,
+    isDriving: true,
     notificationPermission: 'undetermined',
     notificationPromptResult: 'granted',
     notifications: [],
