@@ -12,10 +12,16 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+// The library's own mock never calls onClose.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  class BottomSheet extends libraryMock.default {
+    forceClose() {
+      this.props.onClose();
+    }
+  }
+  return { ...libraryMock, __esModule: true, default: BottomSheet };
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -35,9 +41,12 @@ jest.mock(
 );
 
 // LegendList renders no row before it has measured its layout, and Jest computes no layout.
-jest.mock('@legendapp/list/react-native', () => ({
-  LegendList: jest.requireActual('react-native').FlatList,
-}));
+jest.mock('@legendapp/list/react-native', () => {
+  const { createElement } = jest.requireActual('react');
+  const { FlatList } = jest.requireActual('react-native');
+  const defaultProps = { initialNumToRender: 20, onScrollToIndexFailed: () => {} };
+  return { LegendList: (props) => createElement(FlatList, { ...defaultProps, ...props }) };
+});
 
 // An icon whose font is not loaded sets its state after the test has ended.
 jest.mock('expo-font', () => ({
