@@ -2,15 +2,18 @@
 
 from datetime import UTC, datetime
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curbline.accounts.models import Driver, DriverShift
+from curbline.accounts.models import Driver, DriverSession, DriverShift
 from curbline.accounts.shift_schemas import ShiftMessage, ShiftRequest
+from curbline.core.errors import UnauthorizedError
 from curbline.events.publisher import Event, get_tenant_topic, publish_events
 
 
 async def update_shift(session: AsyncSession, driver: Driver, request: ShiftRequest) -> None:
+    await _lock_driver_sessions(session, driver)
     # Unclamped, one future-dated request would make every later request look older.
     changed_at = min(request.changed_at.astimezone(UTC), datetime.now(UTC))
     await session.execute(
@@ -36,6 +39,17 @@ async def end_shift(session: AsyncSession, driver: Driver) -> None:
     shift = await session.get(DriverShift, driver.id, with_for_update=True)
     if shift is not None:
         await _set_shift_state(session, driver, shift, on_clock=False, sharing=False)
+
+
+async def _lock_driver_sessions(session: AsyncSession, driver: Driver) -> None:
+    """Keep this request from restarting a shift that a concurrent logout or deactivation ends."""
+    driver_session_ids = await session.scalars(
+        select(DriverSession.id)
+        .where(DriverSession.driver_id == driver.id)
+        .with_for_update(read=True, key_share=True)
+    )
+    if not driver_session_ids.all():
+        raise UnauthorizedError("invalid_token", f"Driver {driver.id} has been signed out")
 
 
 async def _set_shift_state(

@@ -1,6 +1,7 @@
 """Validates an uploaded image by decoding it."""
 
 import asyncio
+import warnings
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
@@ -12,6 +13,9 @@ MAX_IMAGE_PIXELS = 25_000_000
 # Decoding the largest allowed PNG takes 100 MB.
 MAX_CONCURRENT_DECODES = 2
 
+# Above its own, higher pixel limit, Pillow would print a warning outside the JSON log.
+warnings.simplefilter("error", Image.DecompressionBombWarning)
+
 _decode_executor = ThreadPoolExecutor(MAX_CONCURRENT_DECODES, thread_name_prefix="image-decoder")
 
 
@@ -19,7 +23,7 @@ async def validate_image(content: bytes) -> str:
     """Return the content type of `content`, which must be a complete JPEG or PNG."""
     try:
         image_format = await asyncio.wrap_future(_decode_executor.submit(_decode_image, content))
-    except Image.DecompressionBombError as error:
+    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
         message = f"file has more than the maximum of {MAX_IMAGE_PIXELS} pixels"
         raise UnprocessableError("invalid_image", message) from error
     except (OSError, SyntaxError, ValueError) as error:
