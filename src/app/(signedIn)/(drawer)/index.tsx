@@ -1,0 +1,3 @@
+import { RouteScreen } from '@/components/route/RouteScreen';
+
+export default RouteScreen;

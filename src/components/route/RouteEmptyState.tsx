@@ -1,0 +1,79 @@
+import { Button } from '@/components/core/Button';
+import { EmptyState } from '@/components/core/EmptyState';
+import { useDriverState } from '@/hooks/useDriver';
+import { useRefreshRoute } from '@/hooks/useRefreshRoute';
+import type { RouteView } from '@/hooks/useRouteView';
+import { countDoneStops } from '@/lib/routeProgress';
+import { selectIsRouteLoaded } from '@/store/selectors';
+
+import { RouteSkeleton } from './RouteSkeleton';
+
+/** Says why the list has no stop, and what to do next. */
+export function RouteEmptyState({ view }: { view: RouteView }) {
+  const isLoaded = useDriverState(selectIsRouteLoaded);
+  const isOnline = useDriverState((state) => state.isOnline);
+  const hasPullFailed = useDriverState((state) => state.hasPullFailed);
+  const hasDoneStops = useDriverState((state) => countDoneStops(state.closedOrders) > 0);
+  const refresh = useRefreshRoute();
+  const refreshProps = {
+    icon: 'refresh',
+    isLoading: refresh.isPending,
+    onPress: refresh.run,
+  } as const;
+
+  if (!isLoaded && isOnline && !hasPullFailed) return <RouteSkeleton />;
+
+  if (!isLoaded) {
+    return (
+      <EmptyState
+        icon="cloud-off"
+        tone="warning"
+        title="Couldn’t load your route"
+        body={
+          isOnline
+            ? 'Your company’s server didn’t send it. Try again in a moment.'
+            : 'You’re offline. It will load as soon as you’re connected.'
+        }
+      >
+        <Button label="Retry" {...refreshProps} />
+      </EmptyState>
+    );
+  }
+
+  if (view.matchingStops.length > 0) {
+    return (
+      <EmptyState
+        icon="filter-list"
+        title="No orders in this filter"
+        body={view.filter === 'Ready' ? 'They’re all on the truck.' : 'None is on the truck yet.'}
+      >
+        <Button label="Show all" variant="secondary" onPress={() => view.setFilter('All')} />
+      </EmptyState>
+    );
+  }
+
+  if (view.query) {
+    return (
+      <EmptyState
+        icon="search-off"
+        title="No stops match"
+        body="Try a customer, address, order number or item."
+      />
+    );
+  }
+
+  return (
+    <EmptyState
+      icon={hasDoneStops ? 'task-alt' : 'local-shipping'}
+      tone={hasDoneStops ? 'success' : 'highlight'}
+      title="No orders assigned"
+      body={
+        hasDoneStops
+          ? 'You’ve finished every stop. New orders will appear here.'
+          : 'Orders appear here as soon as dispatch assigns them to you.'
+      }
+    >
+      <Button label="Refresh" variant="secondary" {...refreshProps} />
+    </EmptyState>
+  );
+}
