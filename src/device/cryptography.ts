@@ -34,6 +34,9 @@ export const expoCryptography: Cryptography = {
   async decryptText(ciphertext, key) {
     // On Android `fromCombined` takes only bytes, although its type allows a base64 string.
     const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-    return new TextDecoder().decode(await aesDecryptAsync(sealedData, await importKey(key)));
+    const outputBuffer = await aesDecryptAsync(sealedData, await importKey(key));
+    // Android returns a buffer of `Cipher.getOutputSize` bytes, which is only an upper bound.
+    const plaintextSize = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+    return new TextDecoder().decode(outputBuffer.subarray(0, plaintextSize));
   },
 };

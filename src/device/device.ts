@@ -1,15 +1,15 @@
-import type { AppLifecycle } from './appLifecycle';
-import type { BackgroundScheduler } from './backgroundScheduler';
-import type { Clipboard } from './clipboard';
-import type { Cryptography } from './cryptography';
-import type { DeviceInfo } from './deviceInfo';
-import type { Links } from './links';
-import type { LocationTracker } from './location';
-import type { MediaFiles } from './mediaFiles';
-import type { Network } from './network';
-import type { Notifications } from './notifications';
-import type { PhotoCompressor } from './photoCompressor';
-import type { KeyValueStorage } from './storage';
+import { expoAppLifecycle, type AppLifecycle } from './appLifecycle';
+import { expoBackgroundScheduler, type BackgroundScheduler } from './backgroundScheduler';
+import { expoClipboard, type Clipboard } from './clipboard';
+import { expoCryptography, type Cryptography } from './cryptography';
+import { readDeviceInfo, type DeviceInfo } from './deviceInfo';
+import { expoLinks, type Links } from './links';
+import { expoLocationTracker, type LocationTracker } from './location';
+import { expoMediaFiles, type MediaFiles } from './mediaFiles';
+import { createExpoNetwork, type Network } from './network';
+import { createExpoNotifications, type Notifications } from './notifications';
+import { expoPhotoCompressor, type PhotoCompressor } from './photoCompressor';
+import { createExpoStorage, expoSecureStorage, type KeyValueStorage } from './storage';
 
 export interface Device {
   appLifecycle: AppLifecycle;
@@ -25,4 +25,22 @@ export interface Device {
   photoCompressor: PhotoCompressor;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
+}
+
+export function createExpoDevice(apiUrl: string): Device {
+  return {
+    appLifecycle: expoAppLifecycle,
+    backgroundScheduler: expoBackgroundScheduler,
+    clipboard: expoClipboard,
+    cryptography: expoCryptography,
+    info: readDeviceInfo(),
+    links: expoLinks,
+    location: expoLocationTracker,
+    mediaFiles: expoMediaFiles,
+    network: createExpoNetwork(apiUrl, expoAppLifecycle),
+    notifications: createExpoNotifications(),
+    photoCompressor: expoPhotoCompressor,
+    secureStorage: expoSecureStorage,
+    storage: createExpoStorage(),
+  };
 }

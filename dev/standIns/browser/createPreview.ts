@@ -8,7 +8,7 @@ import type { Device } from '@/device/device';
 import { readDeviceInfo } from '@/device/deviceInfo';
 import { createExpoNetwork } from '@/device/network';
 import { expoPhotoCompressor } from '@/device/photoCompressor';
-import { expoStorage } from '@/device/storage';
+import { createExpoStorage } from '@/device/storage';
 import { getTimestamp } from '@/lib/time';
 import { handleLocationFixes } from '@/tasks/locationFixes';
 
@@ -68,7 +68,7 @@ export function createPreview(apiUrl: string): { phone: SimulatedPhone; services
     notifications,
     photoCompressor: expoPhotoCompressor,
     secureStorage: browserSecureStorage,
-    storage: expoStorage,
+    storage: createExpoStorage(),
   };
   const httpAdapter = createPhoneHttpAdapter(store, getAdapter('xhr'));
   const services = createServices({ device, apiUrl, httpAdapter });
