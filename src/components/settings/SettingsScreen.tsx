@@ -10,6 +10,8 @@ import { DriverIdentity } from '@/components/session/DriverIdentity';
 import { space } from '@/constants/theme';
 import { useDriver, useDriverState } from '@/hooks/useDriver';
 
+import { LocationSettings } from './LocationSettings';
+import { NavigationSettings } from './NavigationSettings';
 import { NotificationSettings } from './NotificationSettings';
 
 export function SettingsScreen() {
@@ -30,7 +32,9 @@ export function SettingsScreen() {
             subtitle={user.companyPhoneLabel}
           />
         </ListGroup>
+        <LocationSettings />
         <NotificationSettings />
+        <NavigationSettings />
         <Text variant="caption" color="textMuted" align="center" style={styles.version}>
           {`Curbline ${appVersion}`}
         </Text>

@@ -1,12 +1,12 @@
+import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/core/Icon';
 import { Screen } from '@/components/core/Screen';
 import { Text } from '@/components/core/Text';
-import { boxShadows, gradientStops, palette, radii, space } from '@/constants/theme';
+import { gradientStops, space } from '@/constants/theme';
 
 import { SignInForm } from './SignInForm';
 
@@ -25,9 +25,7 @@ export function SignInScreen() {
       >
         <View style={styles.topSpacer} />
         <View style={styles.brand}>
-          <View style={styles.logo}>
-            <Icon name="local-shipping" size={44} color="onPrimary" />
-          </View>
+          <Image source={require('../../../assets/logo.png')} alt="" style={styles.logo} />
           <Text role="heading" variant="display">
             Curbline
           </Text>
@@ -48,14 +46,5 @@ const styles = StyleSheet.create({
   topSpacer: { flexGrow: 1 },
   bottomSpacer: { flexGrow: 2 },
   brand: { alignItems: 'center', gap: space.sm, marginBottom: space.xxl },
-  logo: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 88,
-    height: 88,
-    marginBottom: space.lg,
-    borderRadius: radii.pill,
-    backgroundColor: palette.primary,
-    boxShadow: boxShadows.logo,
-  },
+  logo: { width: 88, height: 88, marginBottom: space.lg },
 });

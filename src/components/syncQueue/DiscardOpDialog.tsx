@@ -21,7 +21,7 @@ export function DiscardOpDialog({ op, onClose }: DiscardOpDialogProps) {
       title="Discard this item?"
       orderNumber={op.orderNumber}
       body="It will be deleted from this phone, and dispatch won’t get it."
-      confirmLabel="Discard"
+      confirmLabel="Discard item"
       onConfirm={() => discardOp(driver, op.id)}
       onClose={onClose}
     >
