@@ -42,8 +42,8 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
     except ValidationError as error:
-        problems = [f"{item['loc'][0]}".upper() + f": {item['msg']}" for item in error.errors()]
-        exit_with_error("Invalid environment variables. " + "; ".join(problems))
+        errors = [{**item, "loc": (str(item["loc"][0]).upper(),)} for item in error.errors()]
+        exit_with_error(f"Invalid environment variables. {format_validation_errors(errors)}")
 
 
 def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:

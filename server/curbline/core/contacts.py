@@ -32,8 +32,8 @@ def get_dialable_phone(phone: str) -> str | None:
         return None
     # In "+44 (0)20 …", the trunk prefix is not dialed after the country code.
     number = match["number"].replace("(0)", "")
-    # A slash follows the area code in some countries, but can also separate two numbers.
-    digit_groups = [re.sub(r"[^0-9]", "", group) for group in number.split("/")]
+    # These can separate two numbers, but a slash also follows the area code in some countries.
+    digit_groups = [re.sub(r"[^0-9]", "", group) for group in re.split(r"[/&|\n]", number)]
     if sum(len(group) >= MIN_PHONE_DIGITS for group in digit_groups) > 1:
         return None
     digits = "".join(digit_groups)

@@ -20,12 +20,19 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    jwt_secret: SecretStr = Field(min_length=MIN_JWT_SECRET_LENGTH)
+    jwt_secret: SecretStr
     public_url: str
     media_directory: Path
     smtp_url: SmtpUrl | None = Field(default=None, repr=False)
     sms_gateway_url: AnyHttpUrl | None = Field(default=None, repr=False)
     cors_origins: Annotated[list[str], NoDecode] = []
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def validate_jwt_secret(cls, jwt_secret: SecretStr) -> SecretStr:
+        if len(jwt_secret) < MIN_JWT_SECRET_LENGTH:
+            raise ValueError(f"expected at least {MIN_JWT_SECRET_LENGTH} characters")
+        return jwt_secret
 
     @field_validator("public_url")
     @classmethod

@@ -26,6 +26,8 @@ def format_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
 def _format_error(error: Mapping[str, Any]) -> str:
     if error["type"] == "json_invalid":
         return f"body: Invalid JSON ({error['ctx']['error']})"
+    if error["loc"] == ("body",) and isinstance(error["input"], bytes):
+        return "body: expected the header Content-Type: application/json"
 
     field_path = ".".join(str(part) for part in error["loc"]).removeprefix("body.")
     description = f"{field_path}: {error['msg'].removeprefix('Value error, ')}"

@@ -76,6 +76,7 @@ class EventBroker:
             disconnected = asyncio.Event()
             connection.add_termination_listener(lambda _: disconnected.set())
             await connection.add_listener(NOTIFY_CHANNEL, self._handle_notification)
+            logger.info("event_listener_connected")
             self._resync_subscriptions()
             self._first_attempt_finished.set()
             while True:

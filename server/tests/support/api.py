@@ -15,3 +15,9 @@ async def fetch_dispatch_order(dispatch_client, order_id):
 
 def get_error(response):
     return response.status_code, response.json()["code"]
+
+
+async def fetch_stops(driver_client):
+    """Return the sequence and order number of each order that GET /orders lists."""
+    orders = (await driver_client.get("/orders")).json()["orders"]
+    return [(order["sequence"], order["orderNumber"]) for order in orders]

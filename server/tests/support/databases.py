@@ -56,3 +56,18 @@ async def delete_all_rows(database):
     statements = "".join(f"DELETE FROM {table.name};" for table in tables)
     async with database.begin() as session:
         await session.execute(text(f"DO $$ BEGIN {statements} END $$"))
+
+
+@asynccontextmanager
+async def simulate_outage(database_url):
+    """Drop and refuse the connections to one temporary database, as a server restart would."""
+    name = get_database_name(database_url)
+    await execute_on_server(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+    try:
+        await execute_on_server(
+            f"SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+            f"WHERE datname = '{name}' AND usename = current_user"
+        )
+        yield
+    finally:
+        await execute_on_server(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
