@@ -13,6 +13,7 @@ import type { Orders } from './orders';
 type Schemas = components['schemas'];
 
 export type Route =
+  | 'HEAD /health'
   | 'POST /auth/login'
   | 'POST /auth/refresh'
   | 'POST /auth/logout'
@@ -72,6 +73,7 @@ function buildMessageOp({ body, pathId }: ApiRequest, channel: MessageChannel): 
 async function routeRequest(database: Database, request: ApiRequest): Promise<ApiResponse> {
   const { accounts, orders, uploads } = database;
   const { route, body } = request;
+  if (route === 'HEAD /health') return NO_CONTENT;
   if (route === 'POST /auth/login') {
     return buildJsonResponse(accounts.logIn(body as Schemas['LoginRequest']));
   }
