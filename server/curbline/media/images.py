@@ -5,7 +5,7 @@ import warnings
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
-from PIL import Image
+from PIL import Image, ImageOps
 
 from curbline.core.errors import UnprocessableError
 
@@ -26,8 +26,9 @@ async def validate_image(content: bytes) -> str:
     except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
         message = f"file has more than the maximum of {MAX_IMAGE_PIXELS} pixels"
         raise UnprocessableError("invalid_image", message) from error
-    except (OSError, SyntaxError, ValueError) as error:
-        message = "file is not a complete JPEG or PNG image"
+    except Exception as error:
+        # On malformed data, Pillow's parsers raise unrelated types, such as IndexError.
+        message = "file is not a complete, well-formed JPEG or PNG image"
         raise UnprocessableError("invalid_image", message) from error
     # Pillow reports a JPEG with an embedded second image as the format "MPO".
     return "image/png" if image_format == "PNG" else "image/jpeg"
@@ -41,4 +42,6 @@ def _decode_image(content: bytes) -> str | None:
         # At its smallest scale a JPEG decodes faster, and all of its data is still read.
         image.draft(None, (1, 1))
         image.load()
+        # The order's PDF does the same, and malformed EXIF data must not make it fail.
+        ImageOps.exif_transpose(image, in_place=True)
         return image.format

@@ -19,10 +19,19 @@ from tests.support.media import (
 MEGABYTE = 1024 * 1024
 
 
+def build_png_chunk(chunk_type, data):
+    checksum = zlib.crc32(chunk_type + data)
+    return struct.pack(">I", len(data)) + chunk_type + data + struct.pack(">I", checksum)
+
+
 def build_png_with_declared_size(width, height):
-    """Rewrite the size in the IHDR chunk of PNG_CONTENT, and the chunk's checksum."""
-    chunk = b"IHDR" + struct.pack(">II", width, height) + PNG_CONTENT[24:29]
-    return PNG_CONTENT[:12] + chunk + struct.pack(">I", zlib.crc32(chunk)) + PNG_CONTENT[33:]
+    header = build_png_chunk(b"IHDR", struct.pack(">II", width, height) + PNG_CONTENT[24:29])
+    return PNG_CONTENT[:8] + header + PNG_CONTENT[33:]
+
+
+def build_png_with_extra_chunk(chunk_type, data):
+    end_chunk = build_png_chunk(b"IEND", b"")
+    return PNG_CONTENT.removesuffix(end_chunk) + build_png_chunk(chunk_type, data) + end_chunk
 
 
 async def test_upload_requires_an_access_token(client):
@@ -82,6 +91,8 @@ async def test_content_type_comes_from_the_content(driver_client, content, expec
         pytest.param(PNG_CONTENT[:33], id="png header only"),
         pytest.param(PNG_CONTENT[:-100], id="truncated png"),
         pytest.param(PNG_CONTENT[:50] + bytes(100) + PNG_CONTENT[150:], id="corrupt png"),
+        pytest.param(build_png_with_extra_chunk(b"gAMA", b""), id="malformed png chunk"),
+        pytest.param(build_png_with_extra_chunk(b"eXIf", b"text"), id="malformed exif"),
     ],
 )
 async def test_invalid_image_is_rejected_and_not_stored(driver_client, settings, content):
