@@ -1,8 +1,12 @@
+import asyncio
+
 import pytest
+from sqlalchemy import text
 
 from curbline.accounts.api_keys import issue_api_key
 from curbline.accounts.drivers import deactivate_driver
 from curbline.accounts.models import Tenant
+from curbline.accounts.shift_service import end_shift
 from tests.support.builders import create_driver, create_order, get_api_key
 from tests.support.databases import execute_on_server, get_database_name
 from tests.support.locations import build_ping, put_shift, upload_pings
@@ -25,6 +29,12 @@ async def websocket(events_url, tenant, driver_client, assigned_order):
 
 async def receive_types(websocket, count):
     return [(await receive_json(websocket))["type"] for _ in range(count)]
+
+
+async def wait_until_blocked_or_done(task, blocking_session):
+    query = text("SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    while not (task.done() or await blocking_session.scalar(query)):
+        pass
 
 
 async def test_batch_sends_its_newest_ping(websocket, driver, driver_client):
@@ -80,6 +90,19 @@ async def test_ping_is_not_sent_while_sharing_is_stopped(websocket, driver_clien
     await put_shift(driver_client, "10:00", sharing=False)
 
     await upload_pings(driver_client, build_ping("09:00"))
+    await put_shift(driver_client, "11:00")
+
+    assert await receive_types(websocket, 2) == ["shift", "shift"]
+
+
+async def test_ping_concurrent_with_the_end_of_the_shift_is_not_sent(
+    websocket, database, driver, driver_client
+):
+    async with database.begin() as session:
+        await end_shift(session, driver)
+        upload = asyncio.create_task(upload_pings(driver_client, build_ping("09:00")))
+        await wait_until_blocked_or_done(upload, session)
+    await upload
     await put_shift(driver_client, "11:00")
 
     assert await receive_types(websocket, 2) == ["shift", "shift"]
