@@ -5,6 +5,7 @@ from datetime import UTC, datetime, timedelta
 from math import ceil
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -35,8 +36,8 @@ async def request_message(
 ) -> int:
     """Queue a message and return the tenant's revision. A repeated `message_id` changes nothing."""
     tenant = await lock_tenant(session, driver.tenant_id)
-    existing_message = await session.get(CustomerMessage, message_id)
-    if existing_message and existing_message.driver_id == driver.id:
+    identity = {"id": message_id, "order_id": order_id, "driver_id": driver.id, "channel": channel}
+    if await session.scalar(select(CustomerMessage).filter_by(**identity)):
         return tenant.revision
 
     order = await find_ever_assigned_order(session, driver.id, order_id)
@@ -55,10 +56,7 @@ async def request_message(
     inserted_id = await session.scalar(
         insert(CustomerMessage)
         .values(
-            id=message_id,
-            order_id=order.id,
-            driver_id=driver.id,
-            channel=channel,
+            **identity,
             status=MessageStatus.QUEUED,
             tracking_token=order.tracking_token,
             requested_at=requested_at,
@@ -69,7 +67,10 @@ async def request_message(
         .returning(CustomerMessage.id)
     )
     if inserted_id is None:
-        raise UnprocessableError("op_id_conflict", f"Another driver has used id {message_id}")
+        raise UnprocessableError(
+            "op_id_conflict",
+            f"id {message_id} belongs to a message with another driver, order or channel",
+        )
     await record_order_change(session, tenant, order)
     return tenant.revision
 

@@ -16,7 +16,8 @@ DEPARTURE_DURATION = timedelta(minutes=5)
 class Stop:
     coordinates: Coordinates | None
     is_clocked_in: bool
-    finished_at: datetime | None
+    closed_at: datetime | None
+    """When the order was finished or Removed."""
 
 
 @dataclass(frozen=True)
@@ -26,7 +27,7 @@ class Truck:
     pinged_at: datetime
     preceding_stop_count: int
     other_stops: list[Stop]
-    """The driver's open and recently finished orders, without the tracked one."""
+    """The driver's open and recently closed orders, without the tracked one."""
 
 
 @dataclass(frozen=True)
@@ -71,6 +72,6 @@ def build_live_view(
 def _is_truck_at_stop(truck: Truck, stop: Stop) -> bool:
     if stop.coordinates:
         return compute_distance_meters(truck.coordinates, stop.coordinates) < STOP_RADIUS_METERS
-    if stop.finished_at:
-        return truck.pinged_at < stop.finished_at + DEPARTURE_DURATION
+    if stop.closed_at:
+        return truck.pinged_at < stop.closed_at + DEPARTURE_DURATION
     return stop.is_clocked_in

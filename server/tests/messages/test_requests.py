@@ -53,6 +53,31 @@ async def test_replayed_sms_succeeds_after_the_order_is_finished(
     assert response.status_code == 200
 
 
+async def test_op_that_repeats_a_routes_request_changes_nothing(driver_client, assigned_order):
+    body = build_request()
+    await request_sms(driver_client, assigned_order, body)
+    payload = {
+        "orderId": str(assigned_order.id),
+        "channel": "Sms",
+        "requestedAt": body["requestedAt"],
+    }
+
+    response = await driver_client.post(
+        "/ops", json={"id": body["id"], "kind": "message", "payload": payload}
+    )
+
+    assert response.json() == {"revision": 2}
+
+
+async def test_id_of_another_channels_message_is_rejected(driver_client, assigned_order):
+    body = build_request()
+    await request_sms(driver_client, assigned_order, body)
+
+    response = await request_email(driver_client, assigned_order, body)
+
+    assert get_error(response) == (422, "op_id_conflict")
+
+
 async def test_id_of_another_drivers_message_is_rejected(
     database, tenant, driver_client, assigned_order, other_driver, other_driver_client
 ):

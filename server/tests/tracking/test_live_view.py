@@ -32,10 +32,10 @@ def test_later_stop_gets_the_rounded_location_and_its_distance():
 @pytest.mark.parametrize(
     "stop",
     [
-        Stop(Coordinates(41.756, -72.671), is_clocked_in=False, finished_at=NOW),
-        Stop(Coordinates(41.756, -72.671), is_clocked_in=False, finished_at=None),
-        Stop(None, is_clocked_in=False, finished_at=NOW - timedelta(minutes=4)),
-        Stop(None, is_clocked_in=True, finished_at=None),
+        Stop(Coordinates(41.756, -72.671), is_clocked_in=False, closed_at=NOW),
+        Stop(Coordinates(41.756, -72.671), is_clocked_in=False, closed_at=None),
+        Stop(None, is_clocked_in=False, closed_at=NOW - timedelta(minutes=4)),
+        Stop(None, is_clocked_in=True, closed_at=None),
     ],
 )
 def test_location_is_rounded_at_another_customers_stop(stop):
@@ -45,9 +45,9 @@ def test_location_is_rounded_at_another_customers_stop(stop):
 @pytest.mark.parametrize(
     "stop",
     [
-        Stop(Coordinates(41.758, -72.671), is_clocked_in=False, finished_at=NOW),
-        Stop(None, is_clocked_in=False, finished_at=NOW - timedelta(minutes=5)),
-        Stop(None, is_clocked_in=False, finished_at=None),
+        Stop(Coordinates(41.758, -72.671), is_clocked_in=False, closed_at=NOW),
+        Stop(None, is_clocked_in=False, closed_at=NOW - timedelta(minutes=5)),
+        Stop(None, is_clocked_in=False, closed_at=None),
     ],
 )
 def test_location_is_exact_away_from_another_customers_stop(stop):

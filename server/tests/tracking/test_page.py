@@ -118,6 +118,8 @@ async def test_map_link_suits_the_platform(client, live_order, user_agent, expec
 async def test_only_earlier_open_stops_are_counted(database, tenant, driver, client, live_order):
     await update_order(database, live_order, sequence=4)
     await create_order(database, tenant, driver, sequence=1, status=OrderStatus.COMPLETE)
+    removed_order = await create_order(database, tenant, driver, sequence=1)
+    await update_order(database, removed_order, status=OrderStatus.REMOVED, assigned_driver_id=None)
     for sequence in [2, 3, 5]:
         await create_order(database, tenant, driver, sequence=sequence)
 
@@ -135,6 +137,15 @@ async def test_location_is_rounded_while_another_stop_is_first(
 async def test_location_is_rounded_at_a_finished_stop(database, tenant, driver, client, live_order):
     address = ADDRESS | TRUCK_LOCATION
     await create_order(database, tenant, driver, status=OrderStatus.COMPLETE, address=address)
+
+    assert await fetch_map_location(client, live_order) == "41.74000,-72.69000"
+
+
+async def test_location_is_rounded_at_a_removed_stop(database, tenant, driver, client, live_order):
+    order = await create_order(
+        database, tenant, driver, sequence=2, address=ADDRESS | TRUCK_LOCATION
+    )
+    await update_order(database, order, status=OrderStatus.REMOVED, assigned_driver_id=None)
 
     assert await fetch_map_location(client, live_order) == "41.74000,-72.69000"
 

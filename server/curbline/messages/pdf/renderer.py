@@ -10,7 +10,7 @@ from reportlab.platypus import BaseDocTemplate, Frame, PageTemplate, Spacer
 from curbline.messages.formatting import format_single_line, get_territory
 from curbline.messages.pdf import styles
 from curbline.messages.pdf.document import OrderDocument
-from curbline.messages.pdf.line_items import build_line_item_table
+from curbline.messages.pdf.line_items import build_line_item_table, build_totals
 from curbline.messages.pdf.proof import build_proof_section
 from curbline.messages.pdf.summary import build_delivery_panel, build_header
 
@@ -33,6 +33,7 @@ def render_order_pdf(document: OrderDocument) -> bytes:
         build_delivery_panel(document, template.width),
         Spacer(0, styles.SECTION_GAP),
         build_line_item_table(document, template.width),
+        build_totals(document),
         *build_proof_section(document, template.width),
     ]
     with _font_lock:

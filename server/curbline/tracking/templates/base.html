@@ -9,7 +9,7 @@
     <meta name="theme-color" content="#0b2e6b">
     <title>{% block title %}{% endblock %}</title>
     <link rel="icon" href="data:,">
-    <style nonce="{{ nonce }}">{% include "page.css" %}</style>
+    <style>{% include "page.css" %}</style>
     {% block head %}{% endblock %}
   </head>
   <body>
