@@ -26,7 +26,8 @@ export const PHONE_CONTEXT_OPTIONS = {
   colorScheme: 'dark',
   locale: 'en-US',
   timezoneId: 'America/New_York',
-  permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+  // A page that was reloaded offline counts as public, so calling the API needs the last one.
+  permissions: ['camera', 'clipboard-read', 'clipboard-write', 'local-network-access'],
 } satisfies BrowserContextOptions;
 
 function listChromiumPaths(): string[] {

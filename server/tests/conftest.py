@@ -5,7 +5,7 @@ import pytest
 
 from curbline.accounts import passwords
 from curbline.app import create_app
-from curbline.core.database import DRIVER_ERRORS, Database
+from curbline.core.database import CONNECT_ERRORS, Database
 from curbline.core.logging import configure_logging
 from curbline.core.settings import Settings
 from tests.support import builders, databases
@@ -26,7 +26,7 @@ def reduce_bcrypt_cost(monkeypatch):
 async def database_url():
     try:
         await databases.execute_on_server("SELECT 1")
-    except DRIVER_ERRORS as error:
+    except CONNECT_ERRORS as error:
         pytest.exit(f"Cannot connect to PostgreSQL ({error}). Start it, or set DATABASE_URL.", 1)
     async with databases.create_temporary_database() as url:
         await databases.migrate_database(url)

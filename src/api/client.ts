@@ -64,7 +64,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   async function retryUnauthorizedRequest(error: unknown): Promise<unknown> {
     if (!isUnauthorized(error) || !error.config) throw error;
-    const isTokenCurrent = error.config.headers.getAuthorization() === getAuthorization();
+    const isTokenCurrent = error.config.headers.Authorization === getAuthorization();
     if (isTokenCurrent) await refreshSession();
     try {
       return await httpWithoutRefresh.request(authorizeRequest(error.config));

@@ -1,6 +1,8 @@
 """bcrypt, run in a thread: one hash would block the event loop for about 200 ms."""
 
 import asyncio
+import os
+from concurrent.futures import ThreadPoolExecutor
 
 import bcrypt
 
@@ -11,11 +13,14 @@ MAX_PASSWORD_BYTES = 72
 # character encodes two bits, and bcrypt raises on any but these four.
 BCRYPT_HASH_PATTERN = r"^\$2[aby]\$(0[4-9]|1[0-6])\$[./A-Za-z0-9]{21}[.Oeu][./A-Za-z0-9]{31}$"
 
+# In the default executor, a burst of sign-ins would delay file writes and DNS lookups.
+_bcrypt_executor = ThreadPoolExecutor(os.cpu_count(), thread_name_prefix="bcrypt")
+
 
 async def hash_password(password: str) -> str:
     salt = bcrypt.gensalt(BCRYPT_ROUNDS)
-    password_hash = await asyncio.to_thread(bcrypt.hashpw, password.encode(), salt)
-    return password_hash.decode()
+    future = _bcrypt_executor.submit(bcrypt.hashpw, password.encode(), salt)
+    return (await asyncio.wrap_future(future)).decode()
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
@@ -25,4 +30,5 @@ async def verify_password(password: str, password_hash: str | None) -> bool:
     if password_hash is None:
         await hash_password(password)
         return False
-    return await asyncio.to_thread(bcrypt.checkpw, password.encode(), password_hash.encode())
+    future = _bcrypt_executor.submit(bcrypt.checkpw, password.encode(), password_hash.encode())
+    return await asyncio.wrap_future(future)

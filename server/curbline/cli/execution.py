@@ -11,10 +11,9 @@ from pydantic_core import to_json
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.core.database import Database
-from curbline.core.errors import DatabaseUnavailableError, DomainError
+from curbline.core.errors import DatabaseUnavailableError, DomainError, SchemaOutdatedError
 from curbline.core.settings import DatabaseSettings
 from curbline.core.validation import format_validation_errors
-from curbline.migrations.config import is_schema_current
 
 ResultT = TypeVar("ResultT")
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -32,6 +31,8 @@ def report_errors() -> Iterator[None]:
         yield
     except ValidationError as error:
         exit_with_error(format_validation_errors(error.errors()))
+    except SchemaOutdatedError as error:
+        exit_with_error(error.message)
     except DatabaseUnavailableError as error:
         exit_with_error(f"The database at DATABASE_URL is unavailable: {error.__cause__}")
     except DomainError as error:
@@ -52,8 +53,6 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) 
     async def run_operation() -> ResultT:
         database = Database(settings.database_url)
         async with aclosing(database), database.begin() as session:
-            if not await session.run_sync(is_schema_current, settings):
-                exit_with_error("The database schema is out of date. Run `curbline migrate`.")
             return await operation(session)
 
     return asyncio.run(run_operation())

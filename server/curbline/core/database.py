@@ -10,7 +10,7 @@ from sqlalchemy import event, exc
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 
-from curbline.core.errors import DatabaseUnavailableError
+from curbline.core.errors import DatabaseUnavailableError, SchemaOutdatedError
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
@@ -18,7 +18,8 @@ CONNECT_TIMEOUT_SECONDS = 5
 LOCK_TIMEOUT_MILLISECONDS = 5000
 # Connection failure, deadlock, insufficient resources, lock timeout, server shutdown.
 TRANSIENT_SQLSTATE_PREFIXES = ("08", "40", "53", "55P03", "57")
-DRIVER_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError)
+UNDEFINED_TABLE_OR_COLUMN_SQLSTATES = ("42P01", "42703")
+CONNECT_ERRORS = (OSError, ValueError, asyncpg.PostgresError, asyncpg.InterfaceError)
 
 
 async def open_connection(database_url: str) -> asyncpg.Connection:
@@ -29,7 +30,7 @@ async def open_connection(database_url: str) -> asyncpg.Connection:
             timeout=CONNECT_TIMEOUT_SECONDS,
             server_settings={"lock_timeout": str(LOCK_TIMEOUT_MILLISECONDS)},
         )
-    except DRIVER_ERRORS as error:
+    except CONNECT_ERRORS as error:
         raise DatabaseUnavailableError from error
 
 
@@ -58,9 +59,14 @@ class Database:
             async with AsyncSession(engine, expire_on_commit=False) as session:
                 yield session
                 await session.commit()
-        except exc.SQLAlchemyError as error:
-            if _is_transient(error):
+        except exc.TimeoutError as error:
+            raise DatabaseUnavailableError from error
+        except exc.DBAPIError as error:
+            sqlstate = getattr(error.orig, "sqlstate", None) or ""
+            if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES):
                 raise DatabaseUnavailableError from error
+            if sqlstate in UNDEFINED_TABLE_OR_COLUMN_SQLSTATES:
+                raise SchemaOutdatedError from error
             raise
 
     async def aclose(self) -> None:
@@ -71,10 +77,3 @@ def _discard_closed_connection(connection: AdaptedConnection, *_: object) -> Non
     """Replace connections after a database restart, without `pool_pre_ping`'s round trips."""
     if connection.driver_connection.is_closed():
         raise exc.DisconnectionError
-
-
-def _is_transient(error: exc.SQLAlchemyError) -> bool:
-    if not isinstance(error, exc.DBAPIError):
-        return isinstance(error, exc.TimeoutError)
-    sqlstate = getattr(error.orig, "sqlstate", None) or ""
-    return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES)

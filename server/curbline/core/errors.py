@@ -43,5 +43,10 @@ class UnavailableError(DomainError):
 
 
 class DatabaseUnavailableError(UnavailableError):
+    def __init__(self, message: str = "The database is unreachable or busy") -> None:
+        super().__init__("database_unavailable", message)
+
+
+class SchemaOutdatedError(DatabaseUnavailableError):
     def __init__(self) -> None:
-        super().__init__("database_unavailable", "The database is unreachable or busy")
+        super().__init__("The database schema is out of date. Run `curbline migrate`.")

@@ -1,5 +1,5 @@
 from fastapi import APIRouter
-from sqlalchemy import select
+from sqlalchemy import text
 
 from curbline.core.dependencies import SessionDep
 
@@ -9,4 +9,5 @@ router = APIRouter(tags=["health"])
 @router.get("/health", status_code=204)
 @router.head("/health", status_code=204, include_in_schema=False)
 async def check_health(session: SessionDep) -> None:
-    await session.execute(select(1))
+    """Succeed if the database is reachable and has been migrated."""
+    await session.execute(text("SELECT 1 FROM alembic_version"))

@@ -94,10 +94,12 @@ async def _get_current_and_requested_orders(
     session: AsyncSession, driver: Driver, requested_ids: list[UUID]
 ) -> dict[UUID, Order]:
     orders = await session.scalars(
-        select(Order).where(
+        select(Order)
+        .where(
             Order.tenant_id == driver.tenant_id,
             or_(is_on_route(driver.id), is_any_of(Order.id, requested_ids)),
         )
+        .order_by(Order.revision)
     )
     order_by_id = {order.id: order for order in orders}
     for order_id in requested_ids:

@@ -1,7 +1,4 @@
 from alembic.config import Config
-from alembic.migration import MigrationContext
-from alembic.script import ScriptDirectory
-from sqlalchemy.orm import Session
 
 from curbline.core.settings import DatabaseSettings
 
@@ -11,8 +8,3 @@ def build_alembic_config(settings: DatabaseSettings) -> Config:
     config = Config(attributes={"settings": settings})
     config.set_main_option("script_location", "curbline:migrations")
     return config
-
-
-def is_schema_current(session: Session, settings: DatabaseSettings) -> bool:
-    head_revision = ScriptDirectory.from_config(build_alembic_config(settings)).get_current_head()
-    return MigrationContext.configure(session.connection()).get_current_revision() == head_revision

@@ -8,7 +8,7 @@ from curbline.core.database import Database
 from curbline.core.errors import DatabaseUnavailableError
 from curbline.orders.revisions import lock_tenant
 from tests.support.api import get_error
-from tests.support.databases import execute_on_server, simulate_outage
+from tests.support.databases import create_temporary_database, execute_on_server, simulate_outage
 from tests.support.requests import build_order_request, post_orders
 
 
@@ -19,6 +19,15 @@ async def test_health_check_succeeds_without_authentication(client, method):
 
 async def test_health_check_fails_during_an_outage(client, database_url):
     async with simulate_outage(database_url):
+        response = await client.get("/health")
+
+    assert get_error(response) == (503, "database_unavailable")
+
+
+async def test_health_check_fails_before_the_first_migration(app, client):
+    async with create_temporary_database() as url, aclosing(Database(url)) as empty_database:
+        app.state.database = empty_database
+
         response = await client.get("/health")
 
     assert get_error(response) == (503, "database_unavailable")

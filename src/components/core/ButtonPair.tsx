@@ -18,6 +18,6 @@ export function ButtonPair({ secondary, primary }: ButtonPairProps) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 10 },
-  secondary: { flexGrow: 2 },
-  primary: { flexGrow: 3 },
+  secondary: { flexGrow: 2, maxWidth: '100%' },
+  primary: { flexGrow: 3, maxWidth: '100%' },
 });

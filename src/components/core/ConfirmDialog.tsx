@@ -76,7 +76,7 @@ export function ConfirmDialog({
           onPress={cancelDialog}
         />
         <View style={styles.dialog} onAccessibilityEscape={cancelDialog}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.content}>
             <View style={styles.header}>
               <IconTile icon={icon} tone={severity} size={isNarrow ? 'regular' : 'large'} />
               <View style={styles.titles}>
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
     borderColor: palette.borderStrong,
     backgroundColor: palette.surfaceRaised,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: space.lg, padding: space.xl, paddingBottom: space.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   titles: { flex: 1, gap: space.xs },

@@ -28,7 +28,7 @@ export function IconButton({
       disabledReason={disabledReason}
       aria-busy={isLoading}
       containerStyle={[styles[size], style]}
-      style={[styles.button, surface]}
+      style={[styles.button, styles[size], surface]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={palette[foreground]} />

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactNode } from 'react';
+import { createContext, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const CLOSED_INDEX = -1;
+
+/** Whether the enclosing sheet has finished its opening animation. */
+export const SheetOpenContext = createContext(false);
 
 interface SheetProps {
   title: string;
@@ -38,6 +41,7 @@ export function Sheet({
 }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const [isOpen, setIsOpen] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const animatedIndex = useSharedValue(CLOSED_INDEX);
@@ -83,6 +87,7 @@ export function Sheet({
         keyboardBlurBehavior="restore"
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}
+        onChange={(index) => setIsOpen(index !== CLOSED_INDEX)}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -101,7 +106,7 @@ export function Sheet({
               </View>
               <IconButton icon="close" label="Close" onPress={requestClose} />
             </View>
-            {children}
+            <SheetOpenContext value={isOpen}>{children}</SheetOpenContext>
           </View>
         </BottomSheetScrollView>
         <View

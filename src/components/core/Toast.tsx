@@ -18,7 +18,7 @@ import { Text } from './Text';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 const SLIDE_DISTANCE_DP = 24;
-const INLINE_ACTION_MIN_WIDTH_DP = 360;
+const ICON_WITH_ACTION_MIN_WIDTH_DP = 380;
 
 interface ToastProps extends ToastContent {
   onHide: () => void;
@@ -26,7 +26,8 @@ interface ToastProps extends ToastContent {
 
 export function Toast({ title, body, tone, icon = TONE_ICONS[tone], action, onHide }: ToastProps) {
   const { top } = useSafeAreaInsets();
-  const isNarrow = useIsNarrowLayout(INLINE_ACTION_MIN_WIDTH_DP);
+  const isNarrow = useIsNarrowLayout();
+  const isIconHidden = useIsNarrowLayout(ICON_WITH_ACTION_MIN_WIDTH_DP) && action !== undefined;
   const progress = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -57,8 +58,8 @@ export function Toast({ title, body, tone, icon = TONE_ICONS[tone], action, onHi
       <Animated.View
         style={[styles.toast, { borderColor: tones[tone].surface.borderColor }, slideStyle]}
       >
-        <IconTile icon={icon} tone={tone} />
-        <View style={styles.content}>
+        {!isIconHidden && <IconTile icon={icon} tone={tone} />}
+        <View style={[styles.content, !isIconHidden && styles.contentAfterIcon]}>
           <View accessible role="alert">
             <Text variant="bodySmall" weight="bold">
               {title}
@@ -104,6 +105,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surfaceRaised,
     boxShadow: boxShadows.floating,
   },
-  content: { flex: 1, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.xs },
+  content: { flex: 1, padding: space.xs },
+  contentAfterIcon: { marginLeft: space.sm },
   stackedAction: { alignSelf: 'flex-start', marginTop: space.sm },
 });

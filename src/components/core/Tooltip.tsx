@@ -1,5 +1,5 @@
-import { useLayoutEffect, useState, type RefObject } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { boxShadows, palette, radii, space } from '@/constants/theme';
@@ -7,7 +7,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTimeout } from '@/hooks/useTimeout';
 
 import { Text } from './Text';
-import { getTooltipPosition, type Size } from './tooltipPosition';
+import { getTooltipPosition, type TooltipPosition } from './tooltipPosition';
 
 const TOOLTIP_DURATION_MS = 4000;
 const ARROW_SIZE_DP = 12;
@@ -22,31 +22,31 @@ interface TooltipProps extends TooltipContent {
 }
 
 export function Tooltip({ text, anchorRef, onHide }: TooltipProps) {
-  const { width } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
   const { top: topInset } = useSafeAreaInsets();
-  const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
-  const [size, setSize] = useState<Size | null>(null);
+  const tooltipRef = useRef<View>(null);
+  const [position, setPosition] = useState<TooltipPosition | null>(null);
   useAnnouncement(text);
   useTimeout(onHide, TOOLTIP_DURATION_MS);
 
   useLayoutEffect(() => {
-    anchorRef.current?.measure((_x, _y, anchorWidth, anchorHeight, pageX, pageY) =>
-      setAnchor({ x: pageX, y: pageY, width: anchorWidth, height: anchorHeight }),
-    );
-  }, [anchorRef]);
+    if (position) return;
+    // Until it has a position, the tooltip lies at the origin of its parent.
+    tooltipRef.current?.measureInWindow((originX, originY, width, height) => {
+      anchorRef.current?.measureInWindow((x, y, anchorWidth, anchorHeight) => {
+        const anchor = { x: x - originX, y: y - originY, width: anchorWidth, height: anchorHeight };
+        setPosition(getTooltipPosition(anchor, { width, height }, { width: windowWidth, topInset }));
+      });
+    });
+  }, [anchorRef, position, topInset, windowWidth]);
 
-  const position = anchor && size && getTooltipPosition(anchor, size, { width, topInset });
   // A transform, unlike `left`, cannot change how the measured text wraps.
   const positionStyle = position
     ? { transform: [{ translateX: position.left }, { translateY: position.top }] }
     : styles.unmeasured;
 
   return (
-    <View
-      role="tooltip"
-      style={[styles.tooltip, positionStyle]}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-    >
+    <View ref={tooltipRef} role="tooltip" style={[styles.tooltip, positionStyle]}>
       {position && (
         <View
           style={[

@@ -77,22 +77,20 @@ export function Touchable({
   }
 
   return (
-    <View style={containerStyle}>
       <Pressable
         {...viewProps}
         role={role}
         aria-label={label}
-        style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.target, containerStyle, style, pressed && styles.pressed]}
         onPress={() => {
           if (!viewProps['aria-busy']) onPress();
         }}
       />
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.5, pointerEvents: 'none' },
 });

@@ -6,12 +6,7 @@ import { space } from '@/constants/theme';
 const ANCHOR_GAP_DP = 10;
 const WINDOW_MARGIN_DP = space.md;
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-interface TooltipPosition {
+export interface TooltipPosition {
   left: number;
   top: number;
   /** The arrow's centre, from the tooltip's left edge. */
@@ -22,7 +17,7 @@ interface TooltipPosition {
 /** Centres the tooltip above `anchor`, or below it when there is no room, within the window. */
 export function getTooltipPosition(
   anchor: LayoutRectangle,
-  tooltip: Size,
+  tooltip: { width: number; height: number },
   window: { width: number; topInset: number },
 ): TooltipPosition {
   const anchorCenterX = anchor.x + anchor.width / 2;

@@ -1,14 +1,26 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useRef,
+  type ComponentProps,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '@/components/core/Icon';
+import { Touchable } from '@/components/core/Touchable';
 import { palette, space } from '@/constants/theme';
 import { useNavigateToStops } from '@/hooks/useNavigateToStops';
 
 // A swipe leaves the app, so both distances are long enough that a slanted scroll is not one.
 const ACTIVATION_DISTANCE_DP = 20;
 const TRIGGER_DISTANCE_DP = 72;
+
+/** Holds the id of the order that the current swipe began on, and null between swipes. */
+const SwipeContext = createContext<RefObject<string | null>>({ current: null });
 
 interface SwipeToNavigateProps {
   orderId: string;
@@ -31,11 +43,9 @@ export function SwipeToNavigate({ orderId, borderRadius, children }: SwipeToNavi
   const navigateToStops = useNavigateToStops();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const swipedOrderIdRef = useRef<string | null>(null);
-  const [isSwiping, setIsSwiping] = useState(false);
 
   const startSwipe = useCallback(() => {
     swipedOrderIdRef.current = orderId;
-    setIsSwiping(true);
   }, [orderId]);
 
   const completeSwipe = useCallback(() => {
@@ -44,7 +54,9 @@ export function SwipeToNavigate({ orderId, borderRadius, children }: SwipeToNavi
     if (swipedOrderIdRef.current === orderId) navigateToStops([orderId]);
   }, [navigateToStops, orderId]);
 
-  const endSwipe = useCallback(() => setIsSwiping(false), []);
+  const endSwipe = useCallback(() => {
+    swipedOrderIdRef.current = null;
+  }, []);
 
   return (
     <Swipeable
@@ -60,10 +72,21 @@ export function SwipeToNavigate({ orderId, borderRadius, children }: SwipeToNavi
       onSwipeableWillOpen={completeSwipe}
       onSwipeableClose={endSwipe}
     >
-      <View collapsable={false} style={isSwiping && styles.swiping}>
-        {children}
-      </View>
+      <SwipeContext value={swipedOrderIdRef}>{children}</SwipeContext>
     </Swipeable>
+  );
+}
+
+/** A Touchable inside SwipeToNavigate that does not take the release of a swipe for a press. */
+export function SwipeAwareTouchable({ onPress, ...props }: ComponentProps<typeof Touchable>) {
+  const swipedOrderIdRef = use(SwipeContext);
+  return (
+    <Touchable
+      {...props}
+      onPress={() => {
+        if (swipedOrderIdRef.current === null) onPress();
+      }}
+    />
   );
 }
 
@@ -76,6 +99,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     backgroundColor: palette.primary,
   },
-  // Releasing a swipe must not also press the control under the finger.
-  swiping: { pointerEvents: 'none' },
 });

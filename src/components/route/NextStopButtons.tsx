@@ -58,7 +58,13 @@ export function NextStopButtons({ order }: { order: Order }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, padding: space.xl, paddingTop: 0 },
-  compactButtons: { gap: space.sm, padding: 14 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 10,
+    paddingHorizontal: space.xl,
+    paddingBottom: space.lg,
+  },
+  compactButtons: { gap: space.sm, paddingHorizontal: 14, paddingBottom: space.md },
   navigate: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { useStopMarks } from '@/hooks/useStopMarks';
 import type { Order } from '@/lib/orders';
 import { filterOrders, type RouteFilter } from '@/lib/routeFilter';
 
+import { CardFooter } from './CardFooter';
 import { NavigateNextStopsAction } from './NavigateNextStopsAction';
 import { NextStopButtons } from './NextStopButtons';
 import { NextStopSummary } from './NextStopSummary';
@@ -36,10 +37,10 @@ export const NextStopCard = memo(function NextStopCard({ order, filter }: NextSt
         <NextStopSummary order={order} marks={marks} />
         {/* The key closes an open text dialog when the list recycles the card for another order. */}
         <NextStopButtons key={order.id} order={order} />
-        <View style={styles.actions}>
+        <CardFooter>
           {(isSkipped || !isOnlyStop) && <SkipAction order={order} />}
           <NavigateNextStopsAction filter={filter} />
-        </View>
+        </CardFooter>
       </View>
     </SwipeToNavigate>
   );
@@ -53,5 +54,4 @@ const styles = StyleSheet.create({
     borderColor: tones.primary.surface.borderColor,
     backgroundColor: palette.background,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap' },
 });

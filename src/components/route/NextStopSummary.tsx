@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/core/Text';
-import { Touchable } from '@/components/core/Touchable';
+import { SwipeAwareTouchable } from '@/components/navigation/SwipeToNavigate';
 import { DispatchNote } from '@/components/order/DispatchNote';
 import { getStatusLabel, StatusBadge } from '@/components/order/StatusBadge';
 import { space } from '@/constants/theme';
@@ -20,9 +20,13 @@ import { CustomerName } from './CustomerName';
 import { SequenceNumber } from './SequenceNumber';
 import { buildStopLabel } from './stopLabel';
 
+// Below this height, long text is cut sooner, so that Navigate stays in view.
+const SHORT_WINDOW_HEIGHT_DP = 700;
+
 /** The part of the Next stop card that opens Order detail. */
 export function NextStopSummary({ order, marks }: { order: Order; marks: StopMark[] }) {
   const isCompact = useIsCompactLayout();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT_DP;
   const openOrder = useOpenOrder();
   const distance = useStopDistance(order);
   const isNextOnRoute = useDriverState(
@@ -35,7 +39,7 @@ export function NextStopSummary({ order, marks }: { order: Order; marks: StopMar
   const details = [caption, distance, itemCountText, ...marks, order.dispatchNotes];
 
   return (
-    <Touchable
+    <SwipeAwareTouchable
       label={buildStopLabel(order, details)}
       onPress={() => openOrder(order.id)}
       style={isCompact ? styles.compactSummary : styles.summary}
@@ -51,16 +55,20 @@ export function NextStopSummary({ order, marks }: { order: Order; marks: StopMar
         {!isCompact && <StatusBadge order={order} />}
       </View>
       <View>
-        <Text variant={isCompact ? 'title' : 'headline'} weight="bold" numberOfLines={3}>
+        <Text
+          variant={isCompact ? 'title' : 'headline'}
+          weight="bold"
+          numberOfLines={isShortWindow ? 2 : 4}
+        >
           {formatStreet(order.address)}
         </Text>
         {locality !== '' && <Text color="textSecondary">{locality}</Text>}
         <BadgeLine order={order} marks={marks} detail={itemCountText} isStatusHidden={!isCompact} />
       </View>
       {order.dispatchNotes ? (
-        <DispatchNote text={order.dispatchNotes} numberOfLines={isCompact ? 1 : 3} />
+        <DispatchNote text={order.dispatchNotes} numberOfLines={isShortWindow ? 2 : 3} />
       ) : null}
-    </Touchable>
+    </SwipeAwareTouchable>
   );
 }
 

@@ -1,3 +1,5 @@
+import { useWindowDimensions, View } from 'react-native';
+
 import { Button } from '@/components/core/Button';
 import { EmptyState } from '@/components/core/EmptyState';
 import { useDriverState } from '@/hooks/useDriver';
@@ -8,8 +10,21 @@ import { selectIsRouteLoaded } from '@/store/selectors';
 
 import { RouteSkeleton } from './RouteSkeleton';
 
+const WINDOW_HEIGHT_FRACTION = 0.58;
+
 /** Says why the list has no stop, and what to do next. */
 export function RouteEmptyState({ view }: { view: RouteView }) {
+  const { height } = useWindowDimensions();
+  // During a search the message stays at the top, clear of the keyboard.
+  const minHeight = view.query === null ? height * WINDOW_HEIGHT_FRACTION : 0;
+  return (
+    <View style={{ minHeight }}>
+      <EmptyStateContent view={view} />
+    </View>
+  );
+}
+
+function EmptyStateContent({ view }: { view: RouteView }) {
   const isLoaded = useDriverState(selectIsRouteLoaded);
   const isOnline = useDriverState((state) => state.isOnline);
   const hasPullFailed = useDriverState((state) => state.hasPullFailed);
@@ -45,7 +60,11 @@ export function RouteEmptyState({ view }: { view: RouteView }) {
       <EmptyState
         icon="filter-list"
         title="No orders in this filter"
-        body={view.filter === 'Ready' ? 'They’re all on the truck.' : 'None is on the truck yet.'}
+        body={
+          view.filter === 'Ready'
+            ? 'These orders are all on the truck.'
+            : 'These orders aren’t on the truck yet.'
+        }
       >
         <Button label="Show all" variant="secondary" onPress={() => view.setFilter('All')} />
       </EmptyState>

@@ -39,7 +39,7 @@ export function RouteSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.md },
+  list: { gap: space.md, marginTop: 6 },
   nextStop: { gap: space.lg, padding: space.xl, borderRadius: radii.hero },
   stop: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 60 },
   lines: { flex: 1, gap: 10 },

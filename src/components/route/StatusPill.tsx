@@ -6,15 +6,14 @@ import { Touchable } from '@/components/core/Touchable';
 import { maxFontScales, radii, space, tones, type ColorName, type Tone } from '@/constants/theme';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
-// Below this width, "Go on the clock" and "Offline · 12 pending" share a row only without icons.
-const ICON_MIN_WIDTH_DP = 375;
-
 interface StatusPillProps {
   label: string;
   tone: Tone;
   icon: IconName;
   iconSize?: number;
   iconColor?: ColorName;
+  /** A narrower window drops the icon, so that the pills still share one row. */
+  iconMinWindowWidthDp?: number;
   onPress: () => void;
   role?: 'button' | 'switch';
   'aria-checked'?: boolean;
@@ -28,9 +27,10 @@ export function StatusPill({
   icon,
   iconSize = 18,
   iconColor = tones[tone].foreground,
+  iconMinWindowWidthDp = 0,
   ...controlProps
 }: StatusPillProps) {
-  const isNarrow = useIsNarrowLayout(ICON_MIN_WIDTH_DP);
+  const isNarrow = useIsNarrowLayout(iconMinWindowWidthDp);
   const { foreground, surface } = tones[tone];
   return (
     <Touchable {...controlProps} style={styles.target}>

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/core/Badge';
 import { Icon } from '@/components/core/Icon';
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
-import { Touchable } from '@/components/core/Touchable';
-import { SwipeToNavigate } from '@/components/navigation/SwipeToNavigate';
+import { SwipeAwareTouchable, SwipeToNavigate } from '@/components/navigation/SwipeToNavigate';
 import { palette, radii, space } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useNavigateToStops } from '@/hooks/useNavigateToStops';
@@ -15,6 +15,7 @@ import { formatShortAddress } from '@/lib/address';
 import type { Order } from '@/lib/orders';
 
 import { BadgeLine } from './BadgeLine';
+import { CardFooter } from './CardFooter';
 import { CustomerName } from './CustomerName';
 import { SequenceNumber } from './SequenceNumber';
 import { SkipAction } from './SkipAction';
@@ -32,7 +33,7 @@ export const StopRow = memo(function StopRow({ order }: { order: Order }) {
     <SwipeToNavigate orderId={order.id} borderRadius={radii.card}>
       <View style={styles.card}>
         <View style={styles.row}>
-          <Touchable
+          <SwipeAwareTouchable
             label={buildStopLabel(order, [...marks, hasDispatchNote ? 'Dispatch note' : null])}
             onPress={() => openOrder(order.id)}
             containerStyle={styles.summaryContainer}
@@ -47,9 +48,9 @@ export const StopRow = memo(function StopRow({ order }: { order: Order }) {
               <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
                 {formatShortAddress(order.address)}
               </Text>
-              <BadgeLine order={order} marks={marks} />
+              <BadgeLine order={order} marks={marks.filter((mark) => mark !== 'Skipped')} />
             </View>
-          </Touchable>
+          </SwipeAwareTouchable>
           <IconButton
             icon="near-me"
             label={`Navigate to ${order.customerName}`}
@@ -57,7 +58,12 @@ export const StopRow = memo(function StopRow({ order }: { order: Order }) {
             onPress={() => navigateToStops([order.id])}
           />
         </View>
-        {isSkipped && <SkipAction order={order} />}
+        {isSkipped && (
+          <CardFooter>
+            <Badge label="Skipped" tone="neutral" style={styles.skippedBadge} />
+            <SkipAction order={order} />
+          </CardFooter>
+        )}
       </View>
     </SwipeToNavigate>
   );
@@ -82,5 +88,6 @@ const styles = StyleSheet.create({
   },
   compactSummary: { gap: 10, paddingLeft: space.md },
   texts: { flex: 1, gap: 1 },
+  skippedBadge: { marginLeft: space.sm },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

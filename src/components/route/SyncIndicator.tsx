@@ -9,6 +9,8 @@ import { selectFailedOpCount, selectPendingOpCount, selectSyncStatus } from '@/s
 
 import { StatusPill } from './StatusPill';
 
+const OFFLINE_ICON_MIN_WINDOW_WIDTH_DP = 385;
+
 interface Indicator {
   label: string;
   icon: IconName;
@@ -48,6 +50,7 @@ function IndicatorPill({ label, icon, tone }: Indicator) {
       label={label}
       icon={icon}
       iconColor={tones[tone].foreground}
+      iconMinWindowWidthDp={icon === 'cloud-off' ? OFFLINE_ICON_MIN_WINDOW_WIDTH_DP : 0}
       tone={needsAttention ? tone : 'neutral'}
       accessibilityHint="Opens the sync queue"
       onPress={openSyncQueue}

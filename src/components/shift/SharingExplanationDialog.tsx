@@ -25,8 +25,8 @@ export function SharingExplanationDialog({ onContinue, onClose }: SharingExplana
       onClose={onClose}
     >
       <Text color="textSecondary">
-        When your phone asks, choose <Text weight="bold">{accessLabel}</Text>. Allow notifications
-        too, so you can stop sharing from any app.
+        When your phone asks, allow location, then choose <Text weight="bold">{accessLabel}</Text>.
+        Allow notifications too, so you can stop sharing from any app.
       </Text>
     </ConfirmDialog>
   );

@@ -53,7 +53,7 @@ function getBannerContent(problem: SharingProblem, accessLabel: string): BannerC
   }
 }
 
-/** One line high, because it can stay above the Next stop card for a whole shift. */
+/** Lower than Banner, because it can stay above the Next stop card for a whole shift. */
 export function SharingProblemBanner({ onRequestSharing }: { onRequestSharing: () => void }) {
   const { device } = useDriver();
   const isCompact = useIsCompactLayout();

@@ -13,6 +13,8 @@ import { GoOffClockDialog } from './GoOffClockDialog';
 import { SharingExplanationDialog } from './SharingExplanationDialog';
 import { SharingProblemBanner } from './SharingProblemBanner';
 
+const ICON_MIN_WINDOW_WIDTH_DP = 355;
+
 interface ShiftPanelProps {
   /** Shares the row of the shift pill. */
   trailing: ReactNode;
@@ -47,6 +49,7 @@ export function ShiftPanel({ trailing }: ShiftPanelProps) {
           label={isOnClock ? 'On the clock' : 'Go on the clock'}
           icon={isOnClock ? 'toggle-on' : 'toggle-off'}
           iconSize={24}
+          iconMinWindowWidthDp={ICON_MIN_WINDOW_WIDTH_DP}
           tone={isOnClock ? 'success' : 'primary'}
           onPress={toggleShift}
           containerStyle={styles.shiftPill}

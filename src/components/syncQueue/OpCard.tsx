@@ -82,7 +82,7 @@ export const OpCard = memo(function OpCard({ op, onDiscard }: OpCardProps) {
 });
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.md, paddingTop: space.xs },
+  card: { marginHorizontal: space.screen, marginBottom: space.md, paddingTop: space.xs },
   details: { gap: space.sm },
   statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   attempts: { flexGrow: 1 },

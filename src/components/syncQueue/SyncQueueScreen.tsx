@@ -78,7 +78,6 @@ export function SyncQueueScreen() {
           )
         }
         style={styles.list}
-        contentContainerStyle={styles.listContent}
       />
       <ScreenFooter>
         <Button
@@ -98,6 +97,5 @@ export function SyncQueueScreen() {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  listContent: { paddingHorizontal: space.screen },
-  banner: { marginBottom: space.md },
+  banner: { marginHorizontal: space.screen, marginBottom: space.md },
 });
