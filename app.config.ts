@@ -94,9 +94,8 @@ function validateReleaseApiUrl(apiUrl = ''): void {
 }
 
 export default function buildAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  const { EXPO_PUBLIC_API_URL, NODE_ENV } = process.env;
   // Expo CLI sets NODE_ENV to production when it bundles a release.
-  if (NODE_ENV === 'production') validateReleaseApiUrl(EXPO_PUBLIC_API_URL);
+  if (process.env.NODE_ENV === 'production') validateReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
   return {
     ...config,

@@ -51,7 +51,8 @@ test('the rows stay still when dispatch adds a stop above them', async ({
   const stop = getStop(page, 'Customer 14');
   const top = await getTop(stop);
 
-  await dispatch.addStop(driver.id, buildOrder({ orderNumber: '2001' }), 1);
+  const newOrderId = await dispatch.upsertOrder(buildOrder({ orderNumber: '2001' }));
+  await dispatch.setRoute(driver.id, [newOrderId, ...(await dispatch.getRoute(driver.id))]);
 
   await expect(stop).toHaveAccessibleName(/^Stop 15,/);
   await expect.poll(() => getTop(stop)).toBeCloseTo(top, -1);

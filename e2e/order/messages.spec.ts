@@ -101,7 +101,7 @@ test('the customer receives exactly the text that the dialog showed', async ({
   await signIn(page, driver);
   await openOrder(page, 'Sam Rivera');
   await getButton(page, TEXT_BUTTON).click();
-  const previewText = await getVisibleText(page, /^Hi Sam/).textContent();
+  const previewText = await getVisibleText(page, /^Hi Sam.+http/).textContent();
 
   await getButton(page, 'Send text').click();
 

@@ -31,10 +31,10 @@ export const PHONE_CONTEXT_OPTIONS = {
 } satisfies BrowserContextOptions;
 
 function listChromiumPaths(): string[] {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return [CHROMIUM_PATH];
+  if (process.env.CHROMIUM_PATH) return [process.env.CHROMIUM_PATH];
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const commandPaths = CHROMIUM_COMMANDS.flatMap((command) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, command)),
+    directories.map((directory) => path.join(directory, command)),
   );
   return [...commandPaths, ...MACOS_CHROMIUM_PATHS];
 }

@@ -1,5 +1,9 @@
-import { isAxiosError, type AxiosError, type AxiosInstance } from 'axios';
-import type { InternalAxiosRequestConfig } from 'axios';
+import {
+  isAxiosError,
+  type AxiosError,
+  type AxiosInstance,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import { RejectionError, TransientError } from '@/lib/errors';
 

@@ -1,5 +1,11 @@
-import { create, isAxiosError, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
-import type { AxiosInstance, AxiosResponse } from 'axios';
+import {
+  create,
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 
 import { RejectionError, TransientError } from '@/lib/errors';
 import { SECOND_MS } from '@/lib/time';

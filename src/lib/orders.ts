@@ -49,12 +49,13 @@ export function getClosedAt(order: Order): string {
   return outcome?.at ?? order.unlistedAt ?? order.updatedAt;
 }
 
+function getAssignedTimeMs(order: Order): number {
+  return order.assignedAt === null ? 0 : Date.parse(order.assignedAt);
+}
+
+/** An order assigned with a sequence that another stop has goes before that stop. */
 function compareBySequence(first: Order, second: Order): number {
-  if (first.sequence !== second.sequence) return first.sequence - second.sequence;
-  if (first.orderNumber !== second.orderNumber) {
-    return first.orderNumber < second.orderNumber ? -1 : 1;
-  }
-  return first.id < second.id ? -1 : 1;
+  return first.sequence - second.sequence || getAssignedTimeMs(second) - getAssignedTimeMs(first);
 }
 
 /** Lists the route's stops by sequence. */

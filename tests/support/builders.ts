@@ -87,6 +87,7 @@ export function buildServerOrder(overrides: Partial<ServerOrder> = {}): ServerOr
     assignedDriverId: DRIVER_ID,
     orderNumber,
     sequence,
+    assignedAt: START_TIME,
     status: 'Ready',
     customerName: 'Sam Rivera',
     customerPhone: '(503) 555-0142',

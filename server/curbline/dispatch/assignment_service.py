@@ -45,8 +45,7 @@ async def replace_route(
     for order in [order for order in order_by_id.values() if order.is_open]:
         change = OrderChange(order, order.assigned_driver_id)
         if order.id in sequence_by_id:
-            assign_order(order, driver.id)
-            order.sequence = sequence_by_id[order.id]
+            assign_order(order, driver.id, sequence_by_id[order.id])
         else:
             order.assigned_driver_id = None
         if session.is_modified(order):
@@ -69,10 +68,9 @@ async def set_assignment(
         raise UnprocessableError("order_removed", message)
 
     change = OrderChange(order, order.assigned_driver_id)
-    if order.assigned_driver_id != driver.id:
-        await _append_to_route(session, driver, order)
-    if sequence is not None:
-        order.sequence = sequence
+    is_new_stop = order.assigned_driver_id != driver.id
+    default_sequence = await _get_next_sequence(session, driver) if is_new_stop else order.sequence
+    assign_order(order, driver.id, default_sequence if sequence is None else sequence)
     if session.is_modified(order):
         await record_order_changes(session, tenant, [change])
     return tenant.revision
@@ -108,7 +106,8 @@ async def _get_current_and_requested_orders(
     return order_by_id
 
 
-async def _append_to_route(session: AsyncSession, driver: Driver, order: Order) -> None:
+async def _get_next_sequence(session: AsyncSession, driver: Driver) -> int:
+    """Raise UnprocessableError if the route has no room for another stop."""
     result = await session.execute(
         select(func.count(), func.max(Order.sequence)).where(is_on_route(driver.id))
     )
@@ -116,5 +115,4 @@ async def _append_to_route(session: AsyncSession, driver: Driver, order: Order) 
     if stop_count >= MAX_STOPS_PER_ROUTE:
         message = f"Driver {driver.id} already has the maximum of {MAX_STOPS_PER_ROUTE} stops"
         raise UnprocessableError("too_many_stops", message)
-    assign_order(order, driver.id)
-    order.sequence = (last_sequence or 0) + 1
+    return (last_sequence or 0) + 1

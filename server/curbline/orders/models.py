@@ -71,6 +71,8 @@ class Order(Base):
     last_driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("drivers.id"))
     """The latest `assigned_driver_id`, kept while the order is unassigned."""
     sequence: Mapped[int] = mapped_column(default=0)
+    assigned_at: Mapped[datetime | None]
+    """When dispatch last changed the order's driver or `sequence`."""
     tracking_token: Mapped[str] = mapped_column(unique=True, default=generate_tracking_token)
     finished_at: Mapped[datetime | None]
     """When the server received the Complete or Undeliverable outcome."""

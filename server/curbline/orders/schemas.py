@@ -89,6 +89,7 @@ class OrderResponse(ApiModel):
     assigned_driver_id: UUID | None
     order_number: str
     sequence: int
+    assigned_at: datetime | None = Field(description="Among equal sequences, the latest is first.")
     status: OrderStatus
     customer_name: str
     customer_phone: str | None

@@ -10,7 +10,8 @@ from curbline.core.errors import NotFoundError
 from curbline.orders.models import Order, OrderAssignment
 
 FINISHED_ORDER_VISIBILITY = timedelta(hours=36)
-ROUTE_SORT_COLUMNS = (Order.sequence, Order.order_number, Order.id)
+# An order assigned with a sequence that another stop has goes before that stop.
+ROUTE_SORT_COLUMNS = (Order.sequence, Order.assigned_at.desc(), Order.id)
 
 
 class OrderNotFoundError(NotFoundError):

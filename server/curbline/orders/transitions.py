@@ -14,13 +14,17 @@ def check_not_finished(order: Order) -> None:
         raise UnprocessableError("order_already_final", message)
 
 
-def assign_order(order: Order, driver_id: UUID) -> None:
+def assign_order(order: Order, driver_id: UUID, sequence: int) -> None:
+    if (order.assigned_driver_id, order.sequence) == (driver_id, sequence):
+        return
     if order.last_driver_id not in (None, driver_id):
         # The goods are not on this driver's truck, and the old link must not show their location.
         order.status = OrderStatus.READY
         order.tracking_token = generate_tracking_token()
     order.assigned_driver_id = driver_id
     order.last_driver_id = driver_id
+    order.sequence = sequence
+    order.assigned_at = datetime.now(UTC)
 
 
 def finish_order(order: Order, driver_id: UUID, status: OrderStatus) -> None:

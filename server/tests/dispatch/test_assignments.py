@@ -30,12 +30,12 @@ async def test_order_goes_last_by_default(
     assert await fetch_stops(driver_client) == [(7, "1001"), (8, "1002")]
 
 
-async def test_explicit_sequence_moves_no_other_order(
+async def test_order_goes_before_a_stop_with_the_same_sequence(
     dispatch_client, driver_client, driver, assigned_order, new_order
 ):
     await put_assignment(dispatch_client, new_order, driver, sequence=1)
 
-    assert await fetch_stops(driver_client) == [(1, "1001"), (1, "1002")]
+    assert await fetch_stops(driver_client) == [(1, "1002"), (1, "1001")]
 
 
 async def test_repeated_assignment_takes_no_new_revision(dispatch_client, driver, assigned_order):

@@ -121,7 +121,7 @@ async def update_order(database, order, **values):
 async def _change_order(session, locked_tenant, order, values):
     change = OrderChange(order, previous_driver_id=order.assigned_driver_id)
     if values.get("assigned_driver_id"):
-        assign_order(order, values["assigned_driver_id"])
+        assign_order(order, values["assigned_driver_id"], values.get("sequence", order.sequence))
     for name, value in values.items():
         setattr(order, name, value)
     if "finished_at" not in values:

@@ -76,7 +76,11 @@ export function ConfirmDialog({
           onPress={cancelDialog}
         />
         <View style={styles.dialog} onAccessibilityEscape={cancelDialog}>
-          <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.content}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             <View style={styles.header}>
               <IconTile icon={icon} tone={severity} size={isNarrow ? 'regular' : 'large'} />
               <View style={styles.titles}>

@@ -35,7 +35,9 @@ export function Tooltip({ text, anchorRef, onHide }: TooltipProps) {
     tooltipRef.current?.measureInWindow((originX, originY, width, height) => {
       anchorRef.current?.measureInWindow((x, y, anchorWidth, anchorHeight) => {
         const anchor = { x: x - originX, y: y - originY, width: anchorWidth, height: anchorHeight };
-        setPosition(getTooltipPosition(anchor, { width, height }, { width: windowWidth, topInset }));
+        setPosition(
+          getTooltipPosition(anchor, { width, height }, { width: windowWidth, topInset }),
+        );
       });
     });
   }, [anchorRef, position, topInset, windowWidth]);

@@ -77,15 +77,15 @@ export function Touchable({
   }
 
   return (
-      <Pressable
-        {...viewProps}
-        role={role}
-        aria-label={label}
-        style={({ pressed }) => [styles.target, containerStyle, style, pressed && styles.pressed]}
-        onPress={() => {
-          if (!viewProps['aria-busy']) onPress();
-        }}
-      />
+    <Pressable
+      {...viewProps}
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [styles.target, containerStyle, style, pressed && styles.pressed]}
+      onPress={() => {
+        if (!viewProps['aria-busy']) onPress();
+      }}
+    />
   );
 }
 

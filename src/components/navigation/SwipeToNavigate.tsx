@@ -49,9 +49,9 @@ export function SwipeToNavigate({ orderId, borderRadius, children }: SwipeToNavi
   }, [orderId]);
 
   const completeSwipe = useCallback(() => {
-    swipeableRef.current?.close();
     // If dispatch removes the order during the swipe, the list recycles this row for another one.
     if (swipedOrderIdRef.current === orderId) navigateToStops([orderId]);
+    swipeableRef.current?.close();
   }, [navigateToStops, orderId]);
 
   const endSwipe = useCallback(() => {

@@ -4,7 +4,7 @@ import { clockIn } from '@/actions/clock';
 import { completeOrder, markOnTruck, removeFromRoute } from '@/actions/outcomes';
 import * as stopLabel from '@/components/route/stopLabel';
 
-import { buildAddress, buildRoute, buildServerOrder } from '../../support/builders';
+import { buildRoute, buildServerOrder } from '../../support/builders';
 import { renderApp, runInAct } from '../../support/renderApp';
 import { buildThreeStops, getButton, getStop, listStopNames, queryButton } from './routeScreen';
 

@@ -124,6 +124,7 @@ def upgrade() -> None:
         sa.Column("assigned_driver_id", sa.Uuid(), nullable=True),
         sa.Column("last_driver_id", sa.Uuid(), nullable=True),
         sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("tracking_token", sa.Text(), nullable=False),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
