@@ -1,4 +1,5 @@
-import { INITIAL_OP_PROGRESS, isFailedOp } from '@/lib/ops';
+import { isClosedOrderClockOut } from '@/lib/clock';
+import { INITIAL_OP_PROGRESS, isFailedOp, updateOp } from '@/lib/ops';
 
 import type { DriverServices } from './services';
 
@@ -12,7 +13,11 @@ export async function retryAllOps({ store, sync }: DriverServices): Promise<void
 
 /** Deletes a Failed op. An op in any other state stays. */
 export function discardOp({ store }: DriverServices, opId: string): Promise<void> {
-  return store.updateData(({ ops }) => ({
-    ops: ops.filter((op) => op.id !== opId || !isFailedOp(op)),
-  }));
+  return store.updateData(({ ops, orders }) => {
+    const op = ops.find(({ id }) => id === opId);
+    if (!op || !isFailedOp(op)) return {};
+    return isClosedOrderClockOut(op, orders[op.payload.orderId])
+      ? { ops: updateOp(ops, opId, { state: 'Cancelled' }) }
+      : { ops: ops.filter(({ id }) => id !== opId) };
+  });
 }

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { isClosedOrderClockOut } from './clock';
 import { isFailedOp, isRejectedOp, isUnsentOp, type Op } from './ops';
 import {
   hasOpenStatus,
@@ -61,7 +62,7 @@ function applyOp(order: Order, op: Op, driverId: string): Order {
     case 'markOnTruck':
       return isReverted || order.status !== 'Ready' ? order : { ...order, status: 'OnTruck' };
     case 'clock': {
-      if (isReverted) return order;
+      if (isReverted && !isClosedOrderClockOut(op, order)) return order;
       const clockEvent = { ...record, clockInId: null, ...op.payload };
       return { ...order, clockEvents: [...order.clockEvents, clockEvent] };
     }

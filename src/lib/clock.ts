@@ -1,7 +1,7 @@
 import type { ClockEvent } from '@/api/types';
 
 import type { OpContent } from './ops';
-import { getClosedAt, type Order } from './orders';
+import { getClosedAt, isOpenOrder, type Order } from './orders';
 
 function listClockOuts(order: Order, clockIn: ClockEvent): ClockEvent[] {
   return order.clockEvents.filter((event) => event.clockInId === clockIn.id);
@@ -49,4 +49,13 @@ export function buildClockOutOps(
 /** Builds an Out, timed when the order left the route, for each In left open on `closedOrders`. */
 export function buildMissingClockOutOps(closedOrders: Order[], driverId: string): OpContent[] {
   return closedOrders.flatMap((order) => buildClockOutOps(order, driverId, getClosedAt(order)));
+}
+
+/**
+ * Whether `op` is an Out on an order that has left the route. Such an Out stays applied although it
+ * is rejected or discarded, because `buildMissingClockOutOps` would otherwise replace it endlessly.
+ */
+export function isClosedOrderClockOut(op: OpContent, order: Order | undefined): boolean {
+  const isClockOut = op.kind === 'clock' && op.payload.type === 'Out';
+  return isClockOut && order !== undefined && !isOpenOrder(order);
 }

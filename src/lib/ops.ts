@@ -13,7 +13,7 @@ export type OpContent = {
  * - Rejected: refused by the server.
  * - Reverted: refused by the server, and a later pull has stored the order's true state.
  * - Acknowledged: applied by the server, and kept until a pull includes its effect.
- * - Cancelled: a text that became obsolete before it was sent.
+ * - Cancelled: a text that became obsolete before it was sent, or a closed order's discarded Out.
  *
  * The driver sees Exhausted, Rejected and Reverted as Failed.
  */

@@ -50,10 +50,15 @@ export function markRouteChanges(marks: RouteMarks, changes: RouteChanges): Rout
   for (const order of changes.assigned) changeMarks[order.id] = 'New';
 
   const newWarnings = listNewWarnings(marks, changes);
-  const olderWarnings = marks.destinationWarnings.filter(
-    (warning) => !newWarnings.some(({ orderId }) => orderId === warning.orderId),
-  );
-  return { ...marks, changeMarks, destinationWarnings: [...olderWarnings, ...newWarnings] };
+  const warnedIds = new Set<string | null>(newWarnings.map(({ orderId }) => orderId));
+  const olderWarnings = marks.destinationWarnings.filter(({ orderId }) => !warnedIds.has(orderId));
+  return {
+    ...marks,
+    changeMarks,
+    // The driver would be arriving at the old address.
+    arrivalOrderId: warnedIds.has(marks.arrivalOrderId) ? null : marks.arrivalOrderId,
+    destinationWarnings: [...olderWarnings, ...newWarnings],
+  };
 }
 
 /** Drops the marks and warnings that no longer describe `orders`. */
