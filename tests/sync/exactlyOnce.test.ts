@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { clockIn, clockOut } from '@/actions/clock';
 import { sendCustomerMessage } from '@/actions/customerContact';
@@ -80,6 +80,7 @@ async function runSteps(steps) {
       if (!(error instanceof RuleError)) throw error;
     }
   }
+  app.server.setMode('online');
   await app.setPhoneState({ isOnline: true });
   await advanceTime(RECOVERY_TIME_MS);
   app.kill();

@@ -35,7 +35,7 @@ export interface LoggedRequest extends ApiRequest {
 
 export interface Transport {
   httpAdapter: AxiosAdapter;
-  /** Sets the mode of `route`. Without `route`, it sets that of every route. */
+  /** Sets the mode of `route`. Without `route`, it replaces every mode that was set before. */
   setMode(mode: ServerMode, route?: Route): void;
   /** Uses `mode` for one request. Repeated calls apply to successive requests. */
   setModeOnce(mode: ServerMode, route: Route): void;
@@ -123,6 +123,7 @@ export function createTransport(
         modesByRoute.set(route, mode);
       } else {
         modesByRoute.clear();
+        queuedModesByRoute.clear();
         defaultMode = mode;
       }
     },
