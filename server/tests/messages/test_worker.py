@@ -1,10 +1,7 @@
 """Runs `curbline worker` as a real process."""
 
-import asyncio
-import os
-import sys
+from contextlib import AsyncExitStack
 from datetime import UTC, datetime, timedelta
-from pathlib import Path
 
 import pytest
 from sqlalchemy import func, select, update
@@ -14,40 +11,19 @@ from curbline.locations.models import LocationPing
 from curbline.orders.history_models import CustomerMessage
 from tests.messages.api import load_results, request_email, request_sms
 from tests.support.builders import insert_rows
-
-CURBLINE_EXECUTABLE = Path(sys.executable).with_name("curbline")
-PROCESS_TIMEOUT_SECONDS = 60
+from tests.support.processes import start_curbline, wait_for_exit_code, wait_for_log_event
 
 
 @pytest.fixture
 async def start_worker(settings):
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-        "PUBLIC_URL": settings.public_url,
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-        "SMTP_URL": settings.smtp_url,
-        "SMS_GATEWAY_URL": settings.sms_gateway_url,
-    }
-    workers = []
+    async with AsyncExitStack() as exit_stack:
 
-    async def start_process():
-        worker = await asyncio.create_subprocess_exec(
-            CURBLINE_EXECUTABLE, "worker", env=environment, stdout=asyncio.subprocess.PIPE
-        )
-        workers.append(worker)
-        await wait_for_log_event(worker, "worker_started")
-        return worker
+        async def start_process():
+            worker = await exit_stack.enter_async_context(start_curbline(settings, "worker"))
+            await wait_for_log_event(worker, "worker_started")
+            return worker
 
-    yield start_process
-    for worker in workers:
-        if worker.returncode is None:
-            worker.kill()
-        await worker.communicate()
-
-
-async def wait_for_log_event(worker, event):
-    await asyncio.wait_for(worker.stdout.readuntil(event.encode()), PROCESS_TIMEOUT_SECONDS)
+        yield start_process
 
 
 async def count_rows(database, model):
@@ -81,7 +57,7 @@ async def test_sigterm_finishes_the_send_in_flight(
     await wait_for_log_event(worker, "worker_stopping")
     sms_gateway.response_allowed.set()
 
-    assert await asyncio.wait_for(worker.wait(), PROCESS_TIMEOUT_SECONDS) == 0
+    assert await wait_for_exit_code(worker) == 0
     assert await load_results(database) == [("Sent", None)]
 
 
