@@ -14,7 +14,7 @@ export interface TestEnvironment {
   inboxUrl: string;
 }
 
-async function startTestEnvironment(cleanup: CleanupStack): Promise<TestEnvironment> {
+export async function startTestEnvironment(cleanup: CleanupStack): Promise<TestEnvironment> {
   const stack = await startStack(cleanup, { corsOrigins: [BROWSER_APP_URL] });
   const dispatchApi = await stack.addApi();
   return {

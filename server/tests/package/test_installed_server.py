@@ -65,7 +65,7 @@ async def api_client(deployment):
 async def order_id(api_client):
     """Assigns one order to a new driver, and signs `api_client` in as that driver."""
     driver = (await post_driver(api_client, passwordHash=PASSWORD_HASH)).json()
-    order = await upsert_order(api_client)
+    order = await upsert_order(api_client, customerEmail="sam@example.com")
     await api_client.put(
         f"/dispatch/drivers/{driver['id']}/route", json={"orderIds": [order["id"]]}
     )
