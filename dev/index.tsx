@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 
 import { Root } from '@/Root';
 
+import './standIns/browser/coveredScreens.css';
 import { createPreview } from './standIns/browser/createPreview';
 import {
   mountPhoneFrame,

@@ -42,6 +42,18 @@ test('the header compacts on scroll and keeps the sync state', async ({ page }) 
   await expect(page.getByRole('tablist')).not.toBeInViewport();
 });
 
+test('the list keeps its position while an order is open', async ({ page }) => {
+  await scrollToStop(page, 'Customer 12');
+  const stop = getStop(page, 'Customer 14');
+  const top = await getTop(stop);
+
+  await stop.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await stop.hover();
+  expect(await getTop(stop)).toBe(top);
+});
+
 test('the rows stay still when dispatch adds a stop above them', async ({
   page,
   dispatch,

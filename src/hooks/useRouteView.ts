@@ -7,6 +7,7 @@ import { findNextStop } from '@/lib/stops';
 
 import { useCountIncrease } from './useCountIncrease';
 import { useDriverState } from './useDriver';
+import { useFocusedDriverState } from './useFocusedDriverState';
 
 /** The route as the filter and the search narrow it. */
 export interface RouteView {
@@ -28,8 +29,8 @@ export interface RouteView {
 }
 
 export function useRouteView(): RouteView {
-  const openOrders = useDriverState((state) => state.openOrders);
-  const closedOrders = useDriverState((state) => state.closedOrders);
+  const openOrders = useFocusedDriverState((state) => state.openOrders);
+  const closedOrders = useFocusedDriverState((state) => state.closedOrders);
   const skippedOrderIds = useDriverState((state) => state.marks.skippedOrderIds);
   const [filter, setFilter] = useState<RouteFilter>('All');
   const [query, setQuery] = useState<string | null>(null);

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
-import { shallow } from 'zustand/vanilla/shallow';
 
+import { haveSameItems } from './arrays';
 import { isClosedOrderClockOut } from './clock';
 import { isFailedOp, isRejectedOp, isUnsentOp, type Op } from './ops';
 import {
@@ -77,7 +77,7 @@ function applyOp(order: Order, op: Op, driverId: string): Order {
 
 function applyOrderOps(storedOrder: StoredOrder, ops: Op[], driverId: string): Order {
   const cached = resultCache.get(storedOrder);
-  if (cached && shallow(cached.ops, ops)) return cached.order;
+  if (cached && haveSameItems(cached.ops, ops)) return cached.order;
 
   let order: Order = { ...storedOrder, hasUnsentOps: ops.some(isUnsentOp) };
   for (const op of ops) {

@@ -1,7 +1,8 @@
+import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import range from 'lodash/range';
-import { shallow } from 'zustand/vanilla/shallow';
 
+import { haveSameItems } from '@/lib/arrays';
 import type { StoredOrder } from '@/lib/orders';
 import { EMPTY_ROUTE, type StoredRoute } from '@/lib/route';
 
@@ -17,10 +18,8 @@ function getShardRecordName(shardIndex: number): string {
   return `route.orders.${shardIndex}`;
 }
 
-function listShardOrders(route: StoredRoute, shardIndex: number): StoredOrder[] {
-  return Object.values(route.orders).filter(
-    ({ id }) => parseInt(id.slice(-1), 36) % SHARD_COUNT === shardIndex,
-  );
+function groupOrdersByShard(route: StoredRoute): Record<number, StoredOrder[]> {
+  return groupBy(route.orders, ({ id }) => parseInt(id.slice(-1), 36) % SHARD_COUNT);
 }
 
 /** An unreadable route resolves to the empty one, which makes the next pull fetch all of it. */
@@ -44,11 +43,12 @@ export async function writeRoute(
   route: StoredRoute,
   previousRoute: StoredRoute,
 ): Promise<void> {
+  const shards = groupOrdersByShard(route);
+  const previousShards = groupOrdersByShard(previousRoute);
   for (const shardIndex of SHARD_INDEXES) {
-    const orders = listShardOrders(route, shardIndex);
+    const orders = shards[shardIndex] ?? [];
     const isStored =
-      previousRoute.revision !== null &&
-      shallow(orders, listShardOrders(previousRoute, shardIndex));
+      previousRoute.revision !== null && haveSameItems(orders, previousShards[shardIndex] ?? []);
     if (!isStored) await storage.writeRecord(getShardRecordName(shardIndex), orders);
   }
   if (route.revision !== previousRoute.revision) {
