@@ -38,9 +38,10 @@ export function createSyncEngine(context: SyncContext, options: SyncEngineOption
   const { device, store } = context;
   const { deviceId, isNewSession, pushGateway } = options;
   const puller = createOrderPuller(context, isNewSession);
-  const sender = createOpSender(context, requestPull);
+  const sender = createOpSender(context, requestOrDeferPull);
   const shiftUploader = createShiftUploader(context);
   let isRunning = false;
+  let isPullDeferred = false;
   let timers: ReturnType<typeof setInterval>[] = [];
   let unsubscribers: (() => void)[] = [];
 
@@ -49,11 +50,23 @@ export function createSyncEngine(context: SyncContext, options: SyncEngineOption
   }
 
   function requestPull(): void {
+    isPullDeferred = false;
     if (isRunning) detachTasks(puller.pullOrders());
   }
 
+  /** Each op changes an order. While the queue drains, the tick's one pull a second is enough. */
+  function requestOrDeferPull(): void {
+    if (sender.isSending()) isPullDeferred = true;
+    else requestPull();
+  }
+
+  async function sendDueOps(shouldContinue: () => boolean): Promise<void> {
+    await sender.sendDueOps(shouldContinue);
+    if (isPullDeferred) requestPull();
+  }
+
   function requestSend(): void {
-    if (canSend() && !sender.isSending()) detachTasks(sender.sendDueOps(canSend));
+    if (canSend() && !sender.isSending()) detachTasks(sendDueOps(canSend));
   }
 
   function retryOps(): void {
@@ -69,7 +82,7 @@ export function createSyncEngine(context: SyncContext, options: SyncEngineOption
     requestSend();
     detachTasks(shiftUploader.uploadIfDue());
     const pullIntervalMs = pushGateway.isConnected() ? Infinity : DISCONNECTED_PULL_INTERVAL_MS;
-    if (puller.isPullDue(pullIntervalMs)) requestPull();
+    if (isPullDeferred || puller.isPullDue(pullIntervalMs)) requestPull();
   }
 
   function resumeSync(): void {
@@ -99,7 +112,8 @@ export function createSyncEngine(context: SyncContext, options: SyncEngineOption
       }),
     ];
     pushGateway.onMessage(({ type }) => {
-      if (type !== 'heartbeat') requestPull();
+      if (type === 'routeChanged') requestOrDeferPull();
+      else if (type !== 'heartbeat') requestPull();
     });
     pushGateway.register(deviceId);
     detachTasks(cleanUpClosedOrders(context));
@@ -122,7 +136,7 @@ export function createSyncEngine(context: SyncContext, options: SyncEngineOption
     const deadlineMs = getMonotonicTimeMs() + timeoutMs;
     pushGateway.checkConnection();
     const tasks = [
-      sender.sendDueOps(() => isRunning && getMonotonicTimeMs() < deadlineMs),
+      sendDueOps(() => isRunning && getMonotonicTimeMs() < deadlineMs),
       shiftUploader.uploadIfDue(),
     ];
     if (puller.isPullDue(BACKGROUND_PULL_INTERVAL_MS) || puller.isPulling()) {

@@ -116,6 +116,27 @@ test('several pushes during a pull cause exactly one more', async () => {
   expect(countPulls(app) - pullCount).toBe(1);
 });
 
+test('ops that are sent together cause one pull', async () => {
+  const app = await startApp({ orders });
+  const pullCount = countPulls(app);
+
+  await markOnTruck(app.driver, [order.id, otherOrder.id]);
+  await flushPromises();
+
+  expect(countPulls(app) - pullCount).toBe(1);
+});
+
+test('a change by dispatch arrives within 1 s while a slow op is in flight', async () => {
+  const app = await startApp({ orders });
+  app.server.setMode('slow', 'POST /ops');
+  await saveNote(app, order.id);
+
+  app.server.updateOrder(order.id, { sequence: 3 });
+  await advanceTime(SECOND_MS);
+
+  expect(listStopNumbers(app)).toEqual(['1002', '1001']);
+});
+
 test('a heartbeat causes no pull', async () => {
   const app = await startApp({ orders });
 
