@@ -10,7 +10,6 @@ export type LineItem = Schemas['LineItemResponse'];
 export type MessageChannel = Schemas['MessageChannel'];
 export type OrderDelta = Schemas['OrderDeltaResponse'];
 export type OrderStatus = Schemas['OrderStatus'];
-export type Outcome = Schemas['OutcomeResponse'];
 export type Ping = Schemas['PingRequest'];
 export type PushMessage = Schemas['PushMessage'];
 export type ReasonCode = Schemas['ReasonCode'];

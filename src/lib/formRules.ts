@@ -3,7 +3,7 @@ import type { ReasonCode } from '@/api/types';
 // Each rule returns why the form cannot be saved, or null when it is valid.
 
 export const MAX_NOTE_LENGTH = 1000;
-export const MAX_SIGNER_NAME_LENGTH = 80;
+const MAX_SIGNER_NAME_LENGTH = 80;
 export const MAX_REASON_TEXT_LENGTH = 500;
 const MIN_SIGNATURE_POINT_COUNT = 10;
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Address, LineItem, Ping, ServerOrder, Session, Tenant, User } from '@/api/types';
+import type { Address, LineItem, Ping, ServerOrder, Tenant, User } from '@/api/types';
 import type { Order } from '@/lib/orders';
 
 /** The time at which the fake clock starts. */
 export const START_TIME = '2026-03-10T10:00:00.000Z';
-export const TENANT_ID = '10000000-0000-4000-8000-000000000001';
+const TENANT_ID = '10000000-0000-4000-8000-000000000001';
 export const DRIVER_ID = '20000000-0000-4000-8000-000000000001';
 export const OTHER_DRIVER_ID = '20000000-0000-4000-8000-000000000002';
 export const PASSWORD = 'test-password';
@@ -37,17 +37,6 @@ export function buildTenant(overrides: Partial<Tenant> = {}): Tenant {
     dialablePhone: '5035550100',
     canSendEmail: true,
     canSendSms: true,
-    ...overrides,
-  };
-}
-
-export function buildSession(overrides: Partial<Session> = {}): Session {
-  return {
-    accessToken: 'access-token',
-    refreshToken: 'refresh-token',
-    expiresAt: '2026-03-10T10:15:00.000Z',
-    user: USER,
-    tenant: buildTenant(),
     ...overrides,
   };
 }
