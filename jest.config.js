@@ -16,6 +16,8 @@ const nodeProject = {
   testEnvironment: 'node',
   testRegex: '/tests/.+\\.test\\.ts$',
   testPathIgnorePatterns: PLATFORM_TEST_PATTERNS,
+  // babel-preset-expo replaces `process.env.EXPO_PUBLIC_…` with an import of this ES module.
+  transformIgnorePatterns: ['/node_modules/(?!expo/virtual/env)'],
 };
 
 function createPlatformProject(platform) {
