@@ -21,6 +21,10 @@ export async function draftNote(page: Page, text: string): Promise<void> {
 
 export async function takePhotos(page: Page, photoCount: number): Promise<void> {
   await getButton(page, 'Add photo').click();
+  // In a browser, expo-camera reports that it is ready before the video has a frame.
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
   for (let index = 0; index < photoCount; index += 1) {
     await getButton(page, 'Take photo').click();
     await getButton(page, 'Use photo').click();

@@ -3,6 +3,7 @@ import type { Tenant } from '@/api/types';
 import { isClockedIn } from './clock';
 import { formatRemainingTime } from './format';
 import { isRemovedByDispatch, type Order } from './orders';
+import { TEXT_INTERVAL_MS } from './textMessages';
 import { HOUR_MS } from './time';
 
 // Each rule returns the text of the disabled control's tooltip, or null when the action is valid.
@@ -81,5 +82,7 @@ export function getTextDisabledReason(order: Order, tenant: Tenant, nowMs: numbe
   if (orderReason !== null) return orderReason;
   if (!tenant.canSendSms) return 'Your company hasn’t set up texting';
   const remainingMs = order.smsAvailableAt === null ? 0 : Date.parse(order.smsAvailableAt) - nowMs;
-  return remainingMs > 0 ? `You can text again in ${formatRemainingTime(remainingMs)}` : null;
+  if (remainingMs <= 0) return null;
+  // `smsAvailableAt` follows the server's clock, which can be ahead of `nowMs`.
+  return `You can text again in ${formatRemainingTime(Math.min(remainingMs, TEXT_INTERVAL_MS))}`;
 }

@@ -24,6 +24,14 @@ test('a second text is blocked with the time remaining, offline and after a rest
   await expect(secondText).rejects.toThrow('You can text again in 10 min');
 });
 
+test('the time remaining is at most 15 minutes when the server’s clock is ahead', async () => {
+  const app = await startApp({ orders: [{ ...order, smsAvailableAt: '2026-03-10T10:15:02Z' }] });
+
+  const text = sendCustomerMessage(app.driver, order.id, 'Sms');
+
+  await expect(text).rejects.toThrow('You can text again in 15 min');
+});
+
 test('a text that is unsent for 15 minutes is cancelled', async () => {
   const app = await startWithQueuedMessage('Sms');
 

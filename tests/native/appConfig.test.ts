@@ -1,11 +1,10 @@
 import buildAppConfig from '../../app.config';
 
+/** Jest gives each test file its own copy of `process.env`. */
 function buildConfigWithEnv(env) {
-  jest.replaceProperty(process, 'env', env);
+  Object.assign(process.env, env);
   return buildAppConfig({ config: { name: 'Curbline' } });
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test.each([undefined, '', 'https://', 'curbline.example.com', 'http://curbline.example.com'])(
   'a release build rejects the API URL %p',
