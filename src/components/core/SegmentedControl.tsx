@@ -11,6 +11,7 @@ import {
   space,
 } from '@/constants/theme';
 import { playLightHaptic } from '@/device/haptics';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,6 +36,11 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const textProps = {
+    variant: useIsCompactLayout() ? 'label' : 'bodySmall',
+    weight: 'semibold',
+    maxFontSizeMultiplier: maxFontScales.compact,
+  } as const;
   const segmentWidthPercent = 100 / segments.length;
   const selectedIndex = segments.findIndex((segment) => segment.value === value);
   const leftPercent = useDerivedValue(() =>
@@ -69,10 +75,10 @@ export function SegmentedControl<Value extends string>({
             containerStyle={styles.segmentContainer}
             style={styles.segment}
           >
-            <Text {...SEGMENT_TEXT_PROPS} color={isSelected ? 'highlight' : 'textSecondary'}>
+            <Text {...textProps} color={isSelected ? 'highlight' : 'textSecondary'}>
               {segment.label}
             </Text>
-            <Text {...SEGMENT_TEXT_PROPS} color={isSelected ? 'highlight' : 'textMuted'}>
+            <Text {...textProps} color={isSelected ? 'highlight' : 'textMuted'}>
               {segment.count}
             </Text>
           </Touchable>
@@ -81,12 +87,6 @@ export function SegmentedControl<Value extends string>({
     </View>
   );
 }
-
-const SEGMENT_TEXT_PROPS = {
-  variant: 'bodySmall',
-  weight: 'semibold',
-  maxFontSizeMultiplier: maxFontScales.compact,
-} as const;
 
 const styles = StyleSheet.create({
   track: {
@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     justifyContent: 'center',
-    columnGap: 6,
+    columnGap: space.xs,
     paddingHorizontal: space.xs,
   },
 });
