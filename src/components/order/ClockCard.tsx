@@ -7,9 +7,9 @@ import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
 import { space } from '@/constants/theme';
 import { playMediumHaptic } from '@/device/haptics';
-import { useAction } from '@/hooks/useAction';
 import { useDriver } from '@/hooks/useDriver';
 import { useNow } from '@/hooks/useNow';
+import { useToggleAction } from '@/hooks/useToggleAction';
 import { getClockInDisabledReason } from '@/lib/actionRules';
 import { getTimeOnSiteMs, isClockedIn } from '@/lib/clock';
 import { formatDuration } from '@/lib/format';
@@ -24,7 +24,7 @@ export function ClockCard({ order }: { order: Order }) {
   const [conflictingOrder, setConflictingOrder] = useState<Order | null>(null);
   const isRunning = isClockedIn(order, driver.driverId);
 
-  const clockToggle = useAction(async () => {
+  const clockToggle = useToggleAction(`clock:${order.id}`, async () => {
     const clockedInOrder = selectClockedInOrder(driver.store.getState());
     playMediumHaptic();
     if (isRunning) await clockOut(driver, order.id);

@@ -7,8 +7,10 @@ import { IconButton } from '@/components/core/IconButton';
 import { SwitchClockDialog } from '@/components/order/SwitchClockDialog';
 import { playMediumHaptic } from '@/device/haptics';
 import { useAction } from '@/hooks/useAction';
-import { useDriver, useDriverState } from '@/hooks/useDriver';
+import { useDriver } from '@/hooks/useDriver';
+import { useFocusedDriverState } from '@/hooks/useFocusedDriverState';
 import { useNow } from '@/hooks/useNow';
+import { useToggleAction } from '@/hooks/useToggleAction';
 import { getTimeOnSiteMs } from '@/lib/clock';
 import { formatDuration } from '@/lib/format';
 import type { Order } from '@/lib/orders';
@@ -18,8 +20,8 @@ import { FloatingBanner } from './FloatingBanner';
 
 /** Offers Clock in for the stop that the driver navigated to, or else shows the running clock. */
 export function CurrentStopBanner() {
-  const arrivalOrder = useDriverState(selectArrivalOrder);
-  const clockedInOrder = useDriverState(selectClockedInOrder);
+  const arrivalOrder = useFocusedDriverState(selectArrivalOrder);
+  const clockedInOrder = useFocusedDriverState(selectClockedInOrder);
   if (arrivalOrder) return <ArrivalBanner order={arrivalOrder} clockedInOrder={clockedInOrder} />;
   return clockedInOrder ? <ClockedInBanner order={clockedInOrder} /> : null;
 }
@@ -28,7 +30,7 @@ function ArrivalBanner({ order, clockedInOrder }: { order: Order; clockedInOrder
   const driver = useDriver();
   const [isSwitchDialogOpen, setIsSwitchDialogOpen] = useState(false);
   const dismissPrompt = useAction(() => dismissArrivalPrompt(driver)).run;
-  const requestClockIn = useAction(async () => {
+  const requestClockIn = useToggleAction(`clock:${order.id}`, async () => {
     playMediumHaptic();
     if (clockedInOrder) setIsSwitchDialogOpen(true);
     else await clockIn(driver, order.id);
@@ -58,7 +60,7 @@ function ArrivalBanner({ order, clockedInOrder }: { order: Order; clockedInOrder
 function ClockedInBanner({ order }: { order: Order }) {
   const driver = useDriver();
   const timeOnSite = formatDuration(getTimeOnSiteMs(order, driver.driverId, useNow()));
-  const requestClockOut = useAction(() => {
+  const requestClockOut = useToggleAction(`clock:${order.id}`, () => {
     playMediumHaptic();
     return clockOut(driver, order.id);
   }).run;

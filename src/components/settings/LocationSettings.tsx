@@ -5,8 +5,8 @@ import { Button } from '@/components/core/Button';
 import { Section } from '@/components/core/Section';
 import { SharingExplanationDialog } from '@/components/shift/SharingExplanationDialog';
 import { SharingProblemBanner } from '@/components/shift/SharingProblemBanner';
-import { useAction } from '@/hooks/useAction';
 import { useDriver, useDriverState } from '@/hooks/useDriver';
+import { useToggleAction } from '@/hooks/useToggleAction';
 import { getSharingProblem } from '@/lib/sharingProblem';
 import { isSharing } from '@/lib/shift';
 
@@ -18,8 +18,8 @@ export function LocationSettings() {
   const isSharingOn = useDriverState(({ shift }) => isSharing(shift));
   const problem = useDriverState((state) => getSharingProblem(state.shift, state.locationAccess));
   const [isExplaining, setIsExplaining] = useState(false);
-  const startAction = useAction(() => startSharing(driver));
-  const stopAction = useAction(() => stopSharing(driver));
+  const startAction = useToggleAction('sharing', () => startSharing(driver));
+  const stopAction = useToggleAction('sharing', () => stopSharing(driver));
   const hasAccessProblem = problem !== null && problem !== 'stopped';
 
   return (

@@ -86,6 +86,15 @@ describe('Skip for now', () => {
     expect(within(getStop('Priya Nair')).getByText('Next stop')).toBeOnTheScreen();
   });
 
+  test('skips one stop on a double tap', async () => {
+    const { user } = await renderApp({ orders: buildThreeStops() });
+
+    await user.press(getButton('Skip for now'));
+    await user.press(getButton('Skip for now'));
+
+    expect(screen.getAllByText('Skipped')).toHaveLength(1);
+  });
+
   test('keeps the row in its position, marked Skipped', async () => {
     const { user } = await renderApp({ orders: buildThreeStops() });
 

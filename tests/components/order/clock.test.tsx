@@ -37,11 +37,21 @@ test('the history lists the clock events in order', async () => {
   const { pressButton } = await renderOrder();
 
   await pressButton('Clock in');
+  await runInAct(() => advanceTime(1000));
   await pressButton('Clock out');
 
   const [firstEvent, secondEvent] = screen.getAllByText(/^Clocked (in|out)$/);
   expect(firstEvent).toHaveTextContent('Clocked in');
   expect(secondEvent).toHaveTextContent('Clocked out');
+});
+
+test('a double tap on Clock in does not clock out', async () => {
+  const { pressButton, getServerOrder } = await renderOrder();
+
+  await pressButton('Clock in');
+  await pressButton('Clock out');
+
+  expect(getServerOrder().clockEvents).toMatchObject([{ type: 'In' }]);
 });
 
 test('clocking in to a second order asks before it changes anything', async () => {

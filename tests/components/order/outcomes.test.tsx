@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addPhoto, saveSignature } from '@/actions/media';
 
+import { runInAct } from '../../support/renderApp';
+import { advanceTime } from '../../support/testApp';
 import { getButton, ORDER_ID, ORDER_URL, renderOrder, SAVE_ERROR } from './renderOrder';
 
 function selectReason(reasonCode) {
@@ -149,6 +151,7 @@ describe('Skip for now', () => {
     await pressButton('More actions');
     await pressButton('Skip for now');
 
+    await runInAct(() => advanceTime(1000));
     await pressButton('Undo skip');
 
     expect(screen.queryByText('Skipped for now')).toBeNull();
