@@ -15,6 +15,7 @@ from curbline.core.body_limit import BodyLimitMiddleware
 from curbline.core.database import Database
 from curbline.core.error_handlers import add_error_handlers
 from curbline.core.logging import RequestLogMiddleware, configure_logging
+from curbline.core.no_store import NoStoreMiddleware
 from curbline.core.schemas import ErrorResponse
 from curbline.core.settings import Settings
 from curbline.dispatch import router as dispatch_router
@@ -49,6 +50,7 @@ def create_app(settings: Settings) -> FastAPI:
             allow_headers=["*"],
             expose_headers=["Retry-After"],
         )
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
 

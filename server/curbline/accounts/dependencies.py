@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBearer
@@ -14,14 +15,19 @@ bearer_scheme = HTTPBearer(auto_error=False)
 api_key_scheme = APIKeyHeader(name="X-API-Key", auto_error=False)
 
 
-async def get_current_driver(
-    session: SessionDep,
+async def get_driver_session_id(
     settings: SettingsDep,
     authorization: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> Driver:
+) -> UUID:
     if authorization is None:
         raise UnauthorizedError("invalid_token", "The Authorization header has no Bearer token")
-    driver_session_id = decode_token(settings, "access", authorization.credentials)
+    return decode_token(settings, "access", authorization.credentials)
+
+
+DriverSessionId = Annotated[UUID, Depends(get_driver_session_id)]
+
+
+async def get_current_driver(session: SessionDep, driver_session_id: DriverSessionId) -> Driver:
     return await get_session_driver(session, driver_session_id)
 
 

@@ -63,3 +63,7 @@ class DriverShift(Base):
     on_clock: Mapped[bool]
     sharing: Mapped[bool]
     changed_at: Mapped[datetime]
+    driver_session_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("driver_sessions.id", ondelete="SET NULL")
+    )
+    """The session that made the latest change. None once that session has ended."""

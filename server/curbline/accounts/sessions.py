@@ -11,7 +11,7 @@ from sqlalchemy.orm import joinedload
 from curbline.accounts.models import Driver, DriverSession
 from curbline.accounts.passwords import verify_password
 from curbline.accounts.schemas import LoginRequest, SessionResponse, TenantResponse, UserResponse
-from curbline.accounts.shift_service import end_shift
+from curbline.accounts.shift_service import end_signed_out_shift
 from curbline.accounts.sign_in_limit import (
     count_sign_in_attempt,
     get_counter_key,
@@ -79,12 +79,12 @@ async def sign_out(session: AsyncSession, settings: Settings, refresh_token: str
     )
     # A repeated request must not end the shift of the driver's next session.
     if driver_id is not None:
-        await end_shift(session, await session.get_one(Driver, driver_id))
+        await end_signed_out_shift(session, await session.get_one(Driver, driver_id))
 
 
 async def revoke_all_sessions(session: AsyncSession, driver: Driver) -> None:
     await session.execute(delete(DriverSession).where(DriverSession.driver_id == driver.id))
-    await end_shift(session, driver)
+    await end_signed_out_shift(session, driver)
 
 
 async def delete_expired_sessions(session: AsyncSession, now: datetime) -> None:

@@ -38,7 +38,6 @@ async def get_order_pdf(
         pdf,
         media_type=PDF_MEDIA_TYPE,
         headers={
-            "Cache-Control": "no-store",
             "Content-Disposition": f'inline; filename="{document.filename}"',
         },
     )

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curbline.media.models import MediaFile
 from curbline.media.storage import read_media
 
-IMAGE_HEADERS = {"X-Content-Type-Options": "nosniff", "Cache-Control": "private, no-store"}
+IMAGE_HEADERS = {"X-Content-Type-Options": "nosniff"}
 OPENAPI_IMAGE_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {"description": "The image as uploaded", "content": {"image/jpeg": {}, "image/png": {}}}
 }

@@ -5,6 +5,7 @@ from email.headerregistry import Address
 from email.message import EmailMessage
 from uuid import UUID
 
+from email_validator import validate_email
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
 from curbline.messages.formatting import format_local_time, format_money, format_single_line
@@ -67,8 +68,9 @@ def _render_body(template_name: str, document: OrderDocument) -> str:
 
 
 def _build_address(display_name: str, email_address: str) -> Address:
-    username, _, domain = email_address.rpartition("@")
-    return Address(_format_header(display_name), username, domain)
+    address = validate_email(email_address, check_deliverability=False)
+    # A Unicode domain would need SMTPUTF8, which many mail servers lack.
+    return Address(_format_header(display_name), address.local_part, address.ascii_domain)
 
 
 def _format_header(text: str) -> str:

@@ -80,6 +80,7 @@ class Order(Base):
     revision: Mapped[int] = mapped_column(BigInteger)
     reopened_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     """The revision that the latest reopen gave the order, or 0."""
+    reopened_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]
 
     @property
@@ -96,6 +97,9 @@ class OrderAssignment(Base):
     """Records that an order is, or once was, assigned to a driver."""
 
     __tablename__ = "order_assignments"
+    __table_args__ = (Index(None, "driver_id", "ended_at"),)
 
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), primary_key=True)
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("drivers.id"), primary_key=True)
+    ended_at: Mapped[datetime | None]
+    """When the order last left the driver. None while it is assigned to them."""

@@ -23,6 +23,12 @@ from curbline.orders.schemas import OrdersChangedMessage, PushMessage
 MAX_PUSH_MESSAGES_PER_TRANSACTION = 10
 ROUTE_CHANGED_MESSAGE = PushMessage(type="routeChanged")
 
+INSERT_ASSIGNMENTS = insert(OrderAssignment).execution_options(render_nulls=True)
+UPSERT_ASSIGNMENTS = INSERT_ASSIGNMENTS.on_conflict_do_update(
+    index_elements=[OrderAssignment.order_id, OrderAssignment.driver_id],
+    set_={"ended_at": INSERT_ASSIGNMENTS.excluded.ended_at},
+)
+
 
 @dataclass(frozen=True)
 class OrderChange:
@@ -59,7 +65,7 @@ async def record_order_changes(
         tenant.revision += 1
         change.order.revision = tenant.revision
         change.order.updated_at = now
-    await _insert_assignments(session, changes)
+    await _record_assignments(session, changes, now)
 
     events = [Event(get_tenant_topic(tenant.id), OrdersChangedMessage())]
     for driver_id, messages in _group_push_messages(changes).items():
@@ -82,14 +88,19 @@ async def record_tenant_rename(session: AsyncSession, tenant_id: UUID) -> None:
     await record_order_changes(session, tenant, changes)
 
 
-async def _insert_assignments(session: AsyncSession, changes: Sequence[OrderChange]) -> None:
-    assignments = [
-        {"order_id": change.order.id, "driver_id": change.order.assigned_driver_id}
-        for change in changes
-        if change.order.assigned_driver_id not in (None, change.previous_driver_id)
-    ]
+async def _record_assignments(
+    session: AsyncSession, changes: Sequence[OrderChange], now: datetime
+) -> None:
+    assignments = []
+    for change in changes:
+        order_id = change.order.id
+        previous_id, current_id = change.previous_driver_id, change.order.assigned_driver_id
+        if previous_id and previous_id != current_id:
+            assignments.append({"order_id": order_id, "driver_id": previous_id, "ended_at": now})
+        if current_id and current_id != previous_id:
+            assignments.append({"order_id": order_id, "driver_id": current_id, "ended_at": None})
     if assignments:
-        await session.execute(insert(OrderAssignment).on_conflict_do_nothing(), assignments)
+        await session.execute(UPSERT_ASSIGNMENTS, assignments)
 
 
 def _group_push_messages(changes: Sequence[OrderChange]) -> dict[UUID, list[PushMessage]]:

@@ -102,6 +102,9 @@ class OrderResponse(ApiModel):
     total: int
     dispatch_notes: str | None
     tracking_token: str
+    reopened_at: datetime | None = Field(
+        description="Photos and signatures from before this belong to an earlier attempt."
+    )
     updated_at: datetime
     revision: int
     time_on_site_seconds: int

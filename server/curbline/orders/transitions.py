@@ -43,4 +43,5 @@ def remove_order(order: Order) -> None:
 def reset_order(order: Order) -> None:
     order.status = OrderStatus.READY
     order.finished_at = None
+    order.reopened_at = datetime.now(UTC)
     order.assigned_driver_id = None

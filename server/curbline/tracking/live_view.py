@@ -17,7 +17,7 @@ class Stop:
     coordinates: Coordinates | None
     is_clocked_in: bool
     closed_at: datetime | None
-    """When the order was finished or Removed."""
+    """When the order was finished, or left the driver's route."""
 
 
 @dataclass(frozen=True)
@@ -70,8 +70,11 @@ def build_live_view(
 
 
 def _is_truck_at_stop(truck: Truck, stop: Stop) -> bool:
-    if stop.coordinates:
-        return compute_distance_meters(truck.coordinates, stop.coordinates) < STOP_RADIUS_METERS
+    if stop.coordinates and (
+        compute_distance_meters(truck.coordinates, stop.coordinates) < STOP_RADIUS_METERS
+    ):
+        return True
+    # A stop's coordinates can be missing, or far from its door.
     if stop.closed_at:
         return truck.pinged_at < stop.closed_at + DEPARTURE_DURATION
     return stop.is_clocked_in

@@ -37,7 +37,6 @@ async def get_tracking_page(
 def _render_page(template_name: str, status_code: int, **context: object) -> HTMLResponse:
     nonce = secrets.token_urlsafe()
     headers = {
-        "Cache-Control": "no-store",
         "Content-Security-Policy": (
             f"default-src 'none'; style-src 'unsafe-inline'; script-src 'nonce-{nonce}'; "
             "connect-src 'self'; img-src data:; base-uri 'none'; frame-ancestors 'none'"

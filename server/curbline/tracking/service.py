@@ -3,17 +3,17 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import and_, case, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.accounts.models import Driver, Tenant
 from curbline.core.contacts import get_dialable_phone
 from curbline.locations.service import get_last_locations
 from curbline.messages.formatting import format_local_time
-from curbline.orders.enums import ClockEventType, OrderStatus
+from curbline.orders.enums import ClockEventType
 from curbline.orders.history import get_records_by_order
 from curbline.orders.history_models import ClockEvent, CustomerMessage, Outcome
-from curbline.orders.models import Address, Order
+from curbline.orders.models import Address, Order, OrderAssignment
 from curbline.orders.service import FINISHED_ORDER_VISIBILITY, ROUTE_SORT_COLUMNS, is_readable_by
 from curbline.tracking.geo import Coordinates
 from curbline.tracking.live_view import Stop, Truck, build_live_view
@@ -72,7 +72,7 @@ async def _find_truck(session: AsyncSession, order: Order) -> Truck | None:
 
 
 async def _get_stops_by_order(session: AsyncSession, driver_id: UUID) -> dict[UUID, Stop]:
-    """Return the driver's open and recently closed orders, in route sequence."""
+    """Return the driver's open orders in route sequence, and those that recently left it."""
     last_clock_type = (
         select(ClockEvent.type)
         .where(ClockEvent.order_id == Order.id, ClockEvent.driver_id == driver_id)
@@ -80,22 +80,22 @@ async def _get_stops_by_order(session: AsyncSession, driver_id: UUID) -> dict[UU
         .limit(1)
         .scalar_subquery()
     )
-    is_recently_removed = and_(
-        Order.status == OrderStatus.REMOVED,
-        # Implied by the status, but lets the query use the assigned_driver_id index.
-        Order.assigned_driver_id.is_(None),
-        Order.last_driver_id == driver_id,
-        Order.updated_at > datetime.now(UTC) - FINISHED_ORDER_VISIBILITY,
-    )
-    close_time = case((is_recently_removed, Order.updated_at), else_=Order.finished_at)
-    rows = await session.execute(
-        select(Order.id, Order.address, close_time, last_clock_type)
-        .where(is_readable_by(driver_id) | is_recently_removed)
+    assigned_rows = await session.execute(
+        select(Order.id, Order.address, Order.finished_at, last_clock_type)
+        .where(is_readable_by(driver_id))
         .order_by(*ROUTE_SORT_COLUMNS)
+    )
+    formerly_assigned_rows = await session.execute(
+        select(Order.id, Order.address, OrderAssignment.ended_at, last_clock_type)
+        .join(OrderAssignment)
+        .where(
+            OrderAssignment.driver_id == driver_id,
+            OrderAssignment.ended_at > datetime.now(UTC) - FINISHED_ORDER_VISIBILITY,
+        )
     )
     return {
         order_id: Stop(_get_coordinates(address), clock_type is ClockEventType.IN, closed_at)
-        for order_id, address, closed_at, clock_type in rows
+        for order_id, address, closed_at, clock_type in [*assigned_rows, *formerly_assigned_rows]
     }
 
 

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -25,11 +26,11 @@ def insert_record(database, assigned_order, driver):
     return insert_for_order
 
 
-def store_image(settings, size):
+def store_image(settings, size, mode="RGB"):
     remote_key = f"{uuid4().hex}.png"
     path = get_media_path(settings.media_directory, remote_key)
     path.parent.mkdir(parents=True, exist_ok=True)
-    Image.new("RGB", size).save(path, "PNG")
+    Image.new(mode, size).save(path, "PNG")
     return remote_key
 
 
@@ -104,6 +105,35 @@ async def test_pdf_has_every_photo(settings, insert_record, dispatch_client, pdf
     response = await dispatch_client.get(pdf_path)
 
     assert sorted(image.width for image in extract_images(response.content)) == [10, 20, 30]
+
+
+async def test_pdf_has_only_the_proof_captured_after_a_reopen(
+    time_machine, database, settings, assigned_order, insert_record, dispatch_client, pdf_path
+):
+    old_key, new_key = store_image(settings, (10, 10)), store_image(settings, (20, 10))
+    await insert_record(Signature, remote_key=old_key, signer_name="Ana", captured_at=NOW)
+    await insert_record(Photo, remote_key=old_key, width=10, height=10, taken_at=NOW)
+    await update_order(database, assigned_order, status=OrderStatus.COMPLETE)
+    time_machine.move_to(NOW + timedelta(hours=1))
+    await dispatch_client.post(f"/dispatch/orders/{assigned_order.id}/reopen")
+    taken_at = NOW + timedelta(hours=2)
+    await insert_record(Photo, remote_key=new_key, width=20, height=10, taken_at=taken_at)
+
+    response = await dispatch_client.get(pdf_path)
+
+    assert [image.width for image in extract_images(response.content)] == [20]
+
+
+@pytest.mark.parametrize("mode", ["1", "LA", "P", "I;16"])
+async def test_large_png_of_any_mode_is_downscaled(
+    settings, insert_record, dispatch_client, pdf_path, mode
+):
+    remote_key = store_image(settings, (6000, 100), mode)
+    await insert_record(Photo, remote_key=remote_key, width=6000, height=100, taken_at=NOW)
+
+    response = await dispatch_client.get(pdf_path)
+
+    assert [image.width for image in extract_images(response.content)] == [1200]
 
 
 async def test_missing_image_file_is_reported(insert_record, dispatch_client, pdf_path):

@@ -6,7 +6,7 @@ from sqlalchemy import text
 from curbline.accounts.api_keys import issue_api_key
 from curbline.accounts.drivers import deactivate_driver
 from curbline.accounts.models import Tenant
-from curbline.accounts.shift_service import end_shift
+from curbline.accounts.sessions import revoke_all_sessions
 from tests.support.builders import create_driver, create_order, get_api_key
 from tests.support.databases import execute_on_server, get_database_name
 from tests.support.locations import build_ping, put_shift, upload_pings
@@ -96,14 +96,14 @@ async def test_ping_is_not_sent_while_sharing_is_stopped(websocket, driver_clien
 
 
 async def test_ping_concurrent_with_the_end_of_the_shift_is_not_sent(
-    websocket, database, driver, driver_client
+    websocket, database, driver, driver_client, create_driver_client
 ):
     async with database.begin() as session:
-        await end_shift(session, driver)
+        await revoke_all_sessions(session, driver)
         upload = asyncio.create_task(upload_pings(driver_client, build_ping("09:00")))
         await wait_until_blocked_or_done(upload, session)
     await upload
-    await put_shift(driver_client, "11:00")
+    await put_shift(await create_driver_client(driver), "11:00")
 
     assert await receive_types(websocket, 2) == ["shift", "shift"]
 

@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import asynccontextmanager
 
 import pytest
 
@@ -21,8 +22,11 @@ def fetch_shift_state(dispatch_client, driver):
     return fetch_on_clock_and_sharing
 
 
+@asynccontextmanager
 async def log_in_and_out(client):
     login = await client.post("/auth/login", json={"usernameOrEmail": "dana", "password": PASSWORD})
+    client.headers["Authorization"] = f"Bearer {login.json()['accessToken']}"
+    yield
     logout = await client.post("/auth/logout", json={"refreshToken": login.json()["refreshToken"]})
     logout.raise_for_status()
 
@@ -104,19 +108,28 @@ async def test_newest_of_concurrent_requests_stops_the_sharing(driver_client, fe
     assert await fetch_shift_state() == (True, False)
 
 
-async def test_logout_ends_the_shift(client, driver_client, fetch_shift_state):
-    await put_shift(driver_client, "08:00")
-
-    await log_in_and_out(client)
+async def test_logout_ends_the_shift(client, fetch_shift_state):
+    async with log_in_and_out(client):
+        await put_shift(client, "08:00")
 
     assert await fetch_shift_state() == (False, False)
+
+
+async def test_logout_leaves_a_later_shift_on_another_device(
+    client, driver_client, fetch_shift_state
+):
+    async with log_in_and_out(client):
+        await put_shift(client, "08:00")
+        await put_shift(driver_client, "09:00")
+
+    assert await fetch_shift_state() == (True, True)
 
 
 async def test_device_with_a_slow_clock_can_start_a_shift_after_logout(
     client, driver_client, fetch_shift_state
 ):
-    await put_shift(driver_client, "08:00")
-    await log_in_and_out(client)
+    async with log_in_and_out(client):
+        await put_shift(client, "08:00")
 
     await put_shift(driver_client, "11:55")
 

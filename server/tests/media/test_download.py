@@ -29,7 +29,7 @@ async def test_download_forbids_sniffing_and_caching(driver_client, download_med
     response = await download_media(await upload_image(driver_client))
 
     assert response.headers["x-content-type-options"] == "nosniff"
-    assert response.headers["cache-control"] == "private, no-store"
+    assert response.headers["cache-control"] == "no-store"
 
 
 async def test_unknown_key_is_a_404(download_media):

@@ -62,3 +62,9 @@ def test_message_id_header_is_derived_from_the_message_id():
     email = build_parsed_email()
 
     assert email["Message-ID"] == "<0b0e6f0e-7a52-4c0b-9d57-3f6f1c2a9e11@acme.example.com>"
+
+
+def test_internationalized_domain_is_sent_as_ascii():
+    email = build_order_email(MESSAGE_ID, build_document(), "sam@müller.example.com")
+
+    assert email["To"].addresses[0].addr_spec == "sam@xn--mller-kva.example.com"

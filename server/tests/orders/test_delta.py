@@ -30,6 +30,7 @@ async def test_order_has_every_field(driver_client, database, tenant, driver, ti
         "orderNumber": "1001",
         "sequence": 1,
         "assignedAt": "2026-03-02T09:00:00Z",
+        "reopenedAt": None,
         "status": "Ready",
         "customerName": "Sam Rivera",
         "customerPhone": "(202) 555-0143",

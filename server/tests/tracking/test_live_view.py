@@ -36,6 +36,8 @@ def test_later_stop_gets_the_rounded_location_and_its_distance():
         Stop(Coordinates(41.756, -72.671), is_clocked_in=False, closed_at=None),
         Stop(None, is_clocked_in=False, closed_at=NOW - timedelta(minutes=4)),
         Stop(None, is_clocked_in=True, closed_at=None),
+        Stop(Coordinates(41.758, -72.671), is_clocked_in=False, closed_at=NOW),
+        Stop(Coordinates(41.758, -72.671), is_clocked_in=True, closed_at=None),
     ],
 )
 def test_location_is_rounded_at_another_customers_stop(stop):
@@ -45,7 +47,7 @@ def test_location_is_rounded_at_another_customers_stop(stop):
 @pytest.mark.parametrize(
     "stop",
     [
-        Stop(Coordinates(41.758, -72.671), is_clocked_in=False, closed_at=NOW),
+        Stop(Coordinates(41.758, -72.671), False, closed_at=NOW - timedelta(minutes=5)),
         Stop(None, is_clocked_in=False, closed_at=NOW - timedelta(minutes=5)),
         Stop(None, is_clocked_in=False, closed_at=None),
     ],

@@ -150,6 +150,18 @@ async def test_location_is_rounded_at_a_removed_stop(database, tenant, driver, c
     assert await fetch_map_location(client, live_order) == "41.74000,-72.69000"
 
 
+@pytest.mark.parametrize("is_reassigned", [False, True])
+async def test_location_is_rounded_at_a_stop_that_dispatch_took_back(
+    database, tenant, driver, other_driver, client, live_order, is_reassigned
+):
+    former_order = await create_order(database, tenant, driver, address=ADDRESS | TRUCK_LOCATION)
+    new_driver_id = other_driver.id if is_reassigned else None
+
+    await update_order(database, former_order, assigned_driver_id=new_driver_id)
+
+    assert await fetch_map_location(client, live_order) == "41.74000,-72.69000"
+
+
 async def test_location_is_rounded_while_clocked_in_at_a_later_stop(
     database, tenant, driver, client, live_order
 ):

@@ -83,7 +83,8 @@ def _build_tile(path: Path, caption: str, width: float) -> list[Flowable]:
 def _encode_jpeg(path: Path) -> BytesIO:
     """Return the image at `path` upright, downscaled, on white and without EXIF metadata."""
     with PillowImage.open(path) as source:
-        source.thumbnail(MAX_IMAGE_SIZE_PIXELS)
+        # The default `reducing_gap` raises ValueError for a large 16-bit PNG.
+        source.thumbnail(MAX_IMAGE_SIZE_PIXELS, reducing_gap=None)
         foreground = ImageOps.exif_transpose(source).convert("RGBA")
     image = PillowImage.new("RGB", foreground.size, "white")
     image.paste(foreground, mask=foreground)

@@ -40,10 +40,12 @@ async def load_order_document(
             signature.captured_at,
         )
         for signature in history.signatures
+        if _is_current_attempt(order, signature.captured_at)
     ]
     photos = [
         DocumentPhoto(get_media_path(settings.media_directory, photo.remote_key), photo.taken_at)
         for photo in history.photos
+        if _is_current_attempt(order, photo.taken_at)
     ]
     return OrderDocument(
         company=DocumentCompany(
@@ -62,6 +64,11 @@ async def load_order_document(
         photos=photos,
         created_at=datetime.now(UTC),
     )
+
+
+def _is_current_attempt(order: Order, captured_at: datetime) -> bool:
+    """Proof from before a reopen can show the wrong house, or another customer's signature."""
+    return order.reopened_at is None or captured_at > order.reopened_at
 
 
 def _format_address_lines(address: Address) -> list[str]:

@@ -68,6 +68,8 @@ def upgrade() -> None:
         sa.Column("on_clock", sa.Boolean(), nullable=False),
         sa.Column("sharing", sa.Boolean(), nullable=False),
         sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("driver_session_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["driver_session_id"], ["driver_sessions.id"], ondelete="SET NULL"),
         sa.ForeignKeyConstraint(["driver_id"], ["drivers.id"]),
         sa.PrimaryKeyConstraint("driver_id"),
     )
@@ -129,6 +131,7 @@ def upgrade() -> None:
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("reopened_revision", sa.BigInteger(), nullable=False),
+        sa.Column("reopened_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(status IN ('Complete', 'Undeliverable')) = (finished_at IS NOT NULL)",
@@ -201,10 +204,12 @@ def upgrade() -> None:
         "order_assignments",
         sa.Column("order_id", sa.Uuid(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["driver_id"], ["drivers.id"]),
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"]),
         sa.PrimaryKeyConstraint("order_id", "driver_id"),
     )
+    op.create_index(None, "order_assignments", ["driver_id", "ended_at"])
     op.create_table(
         "outcomes",
         sa.Column("id", sa.Uuid(), nullable=False),
