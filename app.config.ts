@@ -69,7 +69,8 @@ const PLUGINS: ExpoConfig['plugins'] = [
       locationAlwaysAndWhenInUsePermission:
         'While you are on the clock, Curbline keeps sharing your location when you use your navigation app or lock your phone.',
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // expo-location links Core Motion, so App Store Connect requires this although nothing asks.
+      motionUsagePermission: 'Curbline does not read your motion or fitness activity.',
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: true,

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { refreshPermissions } from '@/actions/permissions';
+import { refreshChangedPermissions, refreshPermissions } from '@/actions/permissions';
 import type { DriverServices, Services } from '@/actions/services';
 import { restoreSession } from '@/actions/signIn';
 import { endExpiredSession, retryPendingLogout } from '@/actions/signOut';
@@ -78,15 +78,18 @@ export function createServices(options: ServicesOptions): Services {
     openDriver: (session, { isNewSession }) => openDriver(services, options, session, isNewSession),
   };
 
+  function runForDriver(action: (driver: DriverServices) => Promise<void>): void {
+    const driver = selectDriver(services.sessionStore.getState());
+    if (driver) detachTasks(action(driver));
+  }
+
   detachTasks(restoreSession(services));
   retryPendingLogout(services);
   device.network.subscribe((isOnline) => {
     if (isOnline) retryPendingLogout(services);
   });
-  device.appLifecycle.onForeground(() => {
-    const driver = selectDriver(services.sessionStore.getState());
-    if (driver) detachTasks(refreshPermissions(driver));
-  });
+  device.appLifecycle.onForeground(() => runForDriver(refreshPermissions));
+  device.appLifecycle.onWindowFocus(() => runForDriver(refreshChangedPermissions));
   device.notifications.onResponse((response) => {
     detachTasks(handleNotificationResponse(services, response));
   });

@@ -41,6 +41,7 @@ export function startAppProcess(options: Parameters<typeof createServices>[0]): 
     appLifecycle: {
       ...device.appLifecycle,
       onForeground: (listener) => trackSubscription(device.appLifecycle.onForeground(listener)),
+      onWindowFocus: (listener) => trackSubscription(device.appLifecycle.onWindowFocus(listener)),
     },
     backgroundScheduler: guardAsyncMethods(device.backgroundScheduler),
     links: guardAsyncMethods(device.links),

@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+
 import type { Address } from '@/api/types';
 import { getNavigateDisabledReason } from '@/lib/actionRules';
 import { formatFullAddress } from '@/lib/address';
@@ -13,7 +15,7 @@ import {
   countNavigableStops,
   type NavigationOptions,
 } from '@/lib/navigationUrls';
-import { findNewDestination } from '@/lib/notices';
+import { listNewDestinations } from '@/lib/notices';
 import { requireOrder } from '@/store/selectors';
 
 import { dismissDestinationWarning, updateMarks } from './routeMarks';
@@ -37,8 +39,10 @@ export function getNavigationOptions(
 /** Tries the chosen app, then the others. Resolves to the number of stops that were handed over. */
 async function openNavigationApp(driver: DriverServices, stops: Address[]): Promise<number> {
   const { navigationPreferences } = driver.store.getState();
-  for (const app of sortByPreference(await listInstalledApps(driver), navigationPreferences)) {
-    const options = getNavigationOptions(driver, app);
+  const installedApps = await listInstalledApps(driver);
+  const isWazeInstalled = installedApps.some(({ id }) => id === 'waze');
+  for (const app of sortByPreference(installedApps, navigationPreferences)) {
+    const options = { ...getNavigationOptions(driver, app), isWazeInstalled };
     const stopCount = countNavigableStops(stops, options);
     const url = buildNavigationUrl(stops.slice(0, stopCount), options);
     if (await driver.device.links.openUrl(url)) return stopCount;
@@ -55,13 +59,23 @@ export async function navigateToStops(
   orderIds: string[],
   { byAddress = false }: { byAddress?: boolean } = {},
 ): Promise<boolean> {
+  const stateAtStart = driver.store.getState();
+  for (const orderId of orderIds) {
+    assertAllowed(getNavigateDisabledReason(requireOrder(stateAtStart, orderId)));
+  }
+  // Stored before the addresses are read, so that a change during the hand-off also warns.
+  // A failed write must not prevent navigation.
+  await updateMarks(driver, () => ({ navigatedOrderIds: orderIds })).catch(noop);
   const stops = orderIds.map((orderId) => {
-    const order = requireOrder(driver.store.getState(), orderId);
-    assertAllowed(getNavigateDisabledReason(order));
-    return byAddress ? { ...order.address, lat: null, lng: null } : order.address;
+    const { address } = requireOrder(driver.store.getState(), orderId);
+    return byAddress ? { ...address, lat: null, lng: null } : address;
   });
   const stopCount = await openNavigationApp(driver, stops);
-  if (stopCount === 0) return false;
+  if (stopCount === 0) {
+    const { navigatedOrderIds } = stateAtStart.marks;
+    await updateMarks(driver, () => ({ navigatedOrderIds }));
+    return false;
+  }
 
   await updateMarks(driver, () => ({
     navigatedOrderIds: orderIds.slice(0, stopCount),
@@ -71,7 +85,7 @@ export async function navigateToStops(
 }
 
 /**
- * Starts directions to the stop that the warning about `orderId` offers, and dismisses the warning.
+ * Starts the directions that the warning about `orderId` offers, and dismisses the warning.
  * Resolves to false, and keeps the warning, when nothing opened.
  */
 export async function navigateToNewDestination(
@@ -80,8 +94,9 @@ export async function navigateToNewDestination(
 ): Promise<boolean> {
   const { marks, openOrders } = driver.store.getState();
   const warning = marks.destinationWarnings.find((candidate) => candidate.orderId === orderId);
-  const destination = warning && findNewDestination(warning, openOrders, marks.skippedOrderIds);
-  if (!destination || !(await navigateToStops(driver, [destination.id]))) return false;
+  const stops = warning ? listNewDestinations(warning, openOrders, marks) : [];
+  const stopIds = stops.map(({ id }) => id);
+  if (stopIds.length === 0 || !(await navigateToStops(driver, stopIds))) return false;
   await dismissDestinationWarning(driver, orderId);
   return true;
 }

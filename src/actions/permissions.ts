@@ -13,3 +13,9 @@ export async function refreshPermissions(driver: DriverServices): Promise<void> 
   driver.store.setStatus({ locationAccess, notificationPermission });
   await (canShareLocation(locationAccess) ? applySharingState(driver) : stopSharing(driver));
 }
+
+/** Skips the restart of location updates that `refreshPermissions` causes, unless it is needed. */
+export async function refreshChangedPermissions(driver: DriverServices): Promise<void> {
+  const locationAccess = await driver.device.location.getAccess();
+  if (locationAccess !== driver.store.getState().locationAccess) await refreshPermissions(driver);
+}

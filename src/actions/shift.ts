@@ -1,5 +1,6 @@
 import { canShareLocation, type Shift } from '@/lib/shift';
 import { getTimestamp, SECOND_MS } from '@/lib/time';
+import type { UpdateOptions } from '@/store/driverStore';
 import { detachTasks } from '@/sync/concurrency';
 
 import { clockOutOfAllOrders } from './clock';
@@ -8,6 +9,8 @@ import type { DriverServices } from './services';
 import { applySharingState } from './sharing';
 
 const SHIFT_UPLOAD_TIMEOUT_MS = 3 * SECOND_MS;
+/** Sharing must stop even when the phone's storage is full. */
+const STOP_OPTIONS: UpdateOptions = { isWriteOptional: true };
 
 type ShiftSwitches = Pick<Shift, 'onClock' | 'sharingId'>;
 
@@ -15,6 +18,7 @@ type ShiftSwitches = Pick<Shift, 'onClock' | 'sharingId'>;
 async function storeShiftChange(
   { store }: DriverServices,
   getSwitches: (shift: Shift) => Partial<ShiftSwitches>,
+  options?: UpdateOptions,
 ): Promise<boolean> {
   let isChanged = false;
   await store.updateData(({ shift }) => {
@@ -23,22 +27,23 @@ async function storeShiftChange(
     return isChanged
       ? { shift: { ...changed, unsentChangeAt: getTimestamp(), lastPing: null } }
       : {};
-  });
+  }, options);
   return isChanged;
 }
 
 async function changeShift(
   driver: DriverServices,
   getSwitches: (shift: Shift) => Partial<ShiftSwitches>,
+  options?: UpdateOptions,
 ): Promise<void> {
-  await storeShiftChange(driver, getSwitches);
+  await storeShiftChange(driver, getSwitches, options);
   detachTasks(driver.sync.flushShiftChange(SHIFT_UPLOAD_TIMEOUT_MS));
   await applySharingState(driver);
 }
 
 /** Keeps the driver on the clock. */
 export function stopSharing(driver: DriverServices): Promise<void> {
-  return changeShift(driver, () => ({ sharingId: null }));
+  return changeShift(driver, () => ({ sharingId: null }), STOP_OPTIONS);
 }
 
 /**
@@ -46,8 +51,10 @@ export function stopSharing(driver: DriverServices): Promise<void> {
  * stale `sharingId`.
  */
 export async function stopSharingById(driver: DriverServices, sharingId: string): Promise<boolean> {
-  const isStopped = await storeShiftChange(driver, (shift) =>
-    shift.sharingId === sharingId ? { sharingId: null } : {},
+  const isStopped = await storeShiftChange(
+    driver,
+    (shift) => (shift.sharingId === sharingId ? { sharingId: null } : {}),
+    STOP_OPTIONS,
   );
   // Location updates keep a background process alive, so the server is told before they stop.
   if (isStopped) await driver.sync.flushShiftChange(SHIFT_UPLOAD_TIMEOUT_MS);
@@ -80,6 +87,6 @@ export async function goOnClock(driver: DriverServices): Promise<void> {
 }
 
 export async function goOffClock(driver: DriverServices): Promise<void> {
-  await changeShift(driver, () => ({ onClock: false, sharingId: null }));
+  await changeShift(driver, () => ({ onClock: false, sharingId: null }), STOP_OPTIONS);
   await clockOutOfAllOrders(driver);
 }

@@ -8,6 +8,7 @@ export type Credentials = Schemas['LoginRequest'];
 export type ErrorBody = Schemas['ErrorResponse'];
 export type LineItem = Schemas['LineItemResponse'];
 export type MessageChannel = Schemas['MessageChannel'];
+export type MessageError = Schemas['MessageError'];
 export type OrderDelta = Schemas['OrderDeltaResponse'];
 export type OrderStatus = Schemas['OrderStatus'];
 export type Ping = Schemas['PingRequest'];

@@ -15,6 +15,8 @@ export interface MediaFiles {
   createUploadBody(path: string, contentType: string): Promise<FormData | null>;
   /** Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;
+  /** Does nothing when the file does not exist. */
+  deleteTemporaryFile(uri: string): Promise<void>;
 }
 
 function getMediaFile(path: string): File {
@@ -48,5 +50,9 @@ export const expoMediaFiles: MediaFiles = {
   async deleteDirectory(path) {
     const directory = new Directory(Paths.document, MEDIA_DIRECTORY_NAME, path);
     if (directory.exists) directory.delete();
+  },
+  async deleteTemporaryFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 };

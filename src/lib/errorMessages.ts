@@ -1,8 +1,10 @@
+import type { MessageError } from '@/api/types';
+
 import { RejectionError, RuleError, TransientError } from './errors';
 import { formatRemainingTime } from './format';
 import { SECOND_MS } from './time';
 
-const MESSAGES_BY_CODE: Record<string, string> = {
+const MESSAGES_BY_CODE: Record<string, string> & Record<MessageError, string> = {
   account_inactive: 'This account is inactive. Ask your manager to turn it back on.',
   channel_not_configured: 'Your company hasn’t set up this kind of message.',
   connection_lost: 'The connection dropped.',
@@ -22,6 +24,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   order_not_found: 'Dispatch has no record of this order for you.',
   order_reassigned: 'The order left your route first, so it was cancelled.',
   order_reopened: 'Dispatch reopened this order in the meantime.',
+  recipient_rejected: 'The customer’s email address or phone number wasn’t accepted.',
   request_too_large: 'It’s too large to send.',
   server_error: 'Your company’s server is having trouble.',
   session_expired: 'Your sign-in had expired.',

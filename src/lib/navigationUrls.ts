@@ -12,6 +12,7 @@ export interface NavigationOptions {
   app: NavigationApp;
   system: OperatingSystem;
   avoidedRoadTypes: RoadType[];
+  isWazeInstalled?: boolean;
 }
 
 /** `destination` and `waypoints` are URL-encoded. */
@@ -59,8 +60,9 @@ function buildAppleMapsUrl(trip: Trip, { osVersion }: OperatingSystem): string {
   );
 }
 
-function buildGoogleMapsUrl(trip: Trip, { os }: OperatingSystem): string {
-  if (os === 'android' && trip.waypoints.length === 0) {
+function buildGoogleMapsUrl(trip: Trip, { system, isWazeInstalled }: NavigationOptions): string {
+  // Waze also handles `google.navigation:`, so Android would ask which app to open.
+  if (system.os === 'android' && trip.waypoints.length === 0 && !isWazeInstalled) {
     const flags = trip.avoidedRoadTypes.map((roadType) => GOOGLE_INTENT_AVOID_FLAGS[roadType]);
     return `google.navigation:q=${trip.destination}&mode=d${formatListParameter('avoid', flags, '')}`;
   }
@@ -96,7 +98,7 @@ export function buildNavigationUrl(stops: Address[], options: NavigationOptions)
     case 'appleMaps':
       return buildAppleMapsUrl(trip, system);
     case 'googleMaps':
-      return buildGoogleMapsUrl(trip, system);
+      return buildGoogleMapsUrl(trip, options);
     case 'waze':
       return buildWazeUrl(trip);
     case 'otherApp':

@@ -11,6 +11,10 @@ import { listNewWarnings, type DestinationWarning, type RouteMarks } from './rou
 import { findNextStop } from './stops';
 
 const MAX_SEPARATE_NOTICE_COUNT = 3;
+const WARNING_TITLES = {
+  addressChanged: 'The address you’re driving to changed',
+  removed: 'The stop you’re driving to was removed',
+};
 
 /** A route change to tell the driver: in the app in the foreground, otherwise as a notification. */
 export interface Notice {
@@ -23,15 +27,18 @@ export interface Notice {
   hasNewDestination?: boolean;
 }
 
-/** Returns the stop to drive to instead: the same one at its new address, or the next one. */
-export function findNewDestination(
+/** Lists the stops of the directions that replace those that `warning` is about. */
+export function listNewDestinations(
   warning: DestinationWarning,
   openOrders: Order[],
-  skippedOrderIds: string[],
-): Order | undefined {
-  return warning.type === 'addressChanged'
-    ? openOrders.find(({ id }) => id === warning.orderId)
-    : findNextStop(openOrders, skippedOrderIds);
+  { navigatedOrderIds, skippedOrderIds }: RouteMarks,
+): Order[] {
+  const orderIds = warning.isLaterStop
+    ? navigatedOrderIds.filter((id) => !skippedOrderIds.includes(id))
+    : [warning.orderId];
+  const stops = orderIds.flatMap((orderId) => openOrders.filter(({ id }) => id === orderId));
+  const nextStop = findNextStop(openOrders, skippedOrderIds);
+  return stops.length === 0 && nextStop ? [nextStop] : stops;
 }
 
 function describeStop(order: Order): string {
@@ -44,25 +51,20 @@ function describeNextStop(nextStop: Order | undefined): string {
 
 export function buildWarningNotice(
   warning: DestinationWarning,
-  newDestination: Order | undefined,
+  openOrders: Order[],
+  marks: RouteMarks,
 ): Notice {
   const subject = `${warning.customerName} (#${warning.orderNumber})`;
-  const notice = {
+  const [newDestination] = listNewDestinations(warning, openOrders, marks);
+  const readdressedStop = openOrders.find(({ id }) => id === warning.orderId);
+  return {
     id: getWarningNotificationId(warning.orderId),
     type: 'destination',
+    title: warning.isLaterStop ? 'A stop in your directions changed' : WARNING_TITLES[warning.type],
+    body: readdressedStop
+      ? `${subject} is now at ${formatShortAddress(readdressedStop.address)}.`
+      : `Dispatch removed ${subject}. ${describeNextStop(newDestination)}`,
     hasNewDestination: newDestination !== undefined,
-  } as const;
-  if (warning.type === 'addressChanged' && newDestination) {
-    return {
-      ...notice,
-      title: 'The address you’re driving to changed',
-      body: `${subject} is now at ${formatShortAddress(newDestination.address)}.`,
-    };
-  }
-  return {
-    ...notice,
-    title: 'The stop you’re driving to was removed',
-    body: `Dispatch removed ${subject}. ${describeNextStop(newDestination)}`,
   };
 }
 
@@ -94,7 +96,7 @@ export function buildNotices(
 ): Notice[] {
   const { navigatedOrderIds, skippedOrderIds } = marks;
   const notices = listNewWarnings(marks, changes).map((warning) =>
-    buildWarningNotice(warning, findNewDestination(warning, openOrders, skippedOrderIds)),
+    buildWarningNotice(warning, openOrders, marks),
   );
   const removedWithoutWarning = changes.removed.filter(({ id }) => !navigatedOrderIds.includes(id));
   notices.push(...buildAssignmentNotices(changes.assigned, removedWithoutWarning));

@@ -43,6 +43,11 @@ export function isRemovedByDispatch(order: Order): boolean {
   return hasOpenStatus(order) && order.unlistedAt !== null;
 }
 
+/** Proof from before a reopen belongs to an earlier attempt, and stays out of the PDF. */
+export function isCurrentAttempt(order: Order, capturedAt: string): boolean {
+  return order.reopenedAt === null || Date.parse(capturedAt) > Date.parse(order.reopenedAt);
+}
+
 /** Returns when an order that is not open left the route. */
 export function getClosedAt(order: Order): string {
   const outcome = order.outcomes.findLast(({ type }) => type === order.status);

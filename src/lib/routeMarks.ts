@@ -11,6 +11,8 @@ export interface DestinationWarning {
   orderId: string;
   orderNumber: string;
   customerName: string;
+  /** Whether the hand-off has another stop before this one. */
+  isLaterStop: boolean;
 }
 
 /** Route state that exists only on this phone. */
@@ -34,6 +36,7 @@ export const EMPTY_ROUTE_MARKS: RouteMarks = {
 };
 
 export function listNewWarnings(marks: RouteMarks, changes: RouteChanges): DestinationWarning[] {
+  const firstStopId = marks.navigatedOrderIds.find((id) => !marks.skippedOrderIds.includes(id));
   return [...changes.removed, ...changes.readdressed]
     .filter((order) => marks.navigatedOrderIds.includes(order.id))
     .map((order) => ({
@@ -41,6 +44,7 @@ export function listNewWarnings(marks: RouteMarks, changes: RouteChanges): Desti
       orderId: order.id,
       orderNumber: order.orderNumber,
       customerName: order.customerName,
+      isLaterStop: order.id !== firstStopId,
     }));
 }
 

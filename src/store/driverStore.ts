@@ -22,9 +22,17 @@ export type OpDraft = OpContent & { id?: string };
 
 type DataChanges = Partial<DriverData>;
 
+export interface UpdateOptions {
+  /** Publishes the changes although the write fails. The record's next change then stores them. */
+  isWriteOptional?: boolean;
+}
+
 export interface DriverStore extends Omit<StoreApi<DriverState>, 'setState'> {
   /** Under the store's lock: computes changes, writes them, and only then publishes them. */
-  updateData(getChanges: (state: DriverState) => DataChanges | Promise<DataChanges>): Promise<void>;
+  updateData(
+    getChanges: (state: DriverState) => DataChanges | Promise<DataChanges>,
+    options?: UpdateOptions,
+  ): Promise<void>;
   /** The only way to add ops. `buildOps` checks its rule under the lock and may throw. */
   appendOps(buildOps: (state: DriverState) => OpDraft[]): Promise<void>;
   setStatus(status: Partial<DriverStatus>): void;
@@ -62,13 +70,15 @@ export async function openDriverStore(device: Device, session: Session): Promise
   const mutex = new Mutex();
   let isClosed = false;
 
-  const updateData: DriverStore['updateData'] = (getChanges) =>
+  const updateData: DriverStore['updateData'] = (getChanges, { isWriteOptional } = {}) =>
     mutex.runExclusive(async () => {
       if (isClosed) throw new Error(`The store of driver ${driverId} is closed`);
       const state = readonlyStore.getState();
       const changes = await getChanges(state);
       const changedData = { ...state, ...changes };
-      await writeDriverData(storage, changedData, state);
+      await writeDriverData(storage, changedData, state).catch((error: unknown) => {
+        if (!isWriteOptional) throw error;
+      });
       const hasOrderChanges = changes.route !== undefined || changes.ops !== undefined;
       setState({ ...changes, ...(hasOrderChanges && deriveOrderViews(changedData, driverId)) });
     });

@@ -6,8 +6,3 @@ export const MAX_BACKOFF_MS = 300 * SECOND_MS;
 export function getBackoffDelayMs(failureCount: number, maxDelayMs = MAX_BACKOFF_MS): number {
   return Math.min(2 ** failureCount * SECOND_MS, maxDelayMs);
 }
-
-/** Deadlines use this clock, so that changing the phone's time cannot stall them. */
-export function getMonotonicTimeMs(): number {
-  return performance.now();
-}

@@ -3,8 +3,9 @@ import { Mutex } from 'async-mutex';
 import { RejectionError, TransientError } from '@/lib/errors';
 import { isQueuedOp, MAX_ATTEMPT_COUNT, updateOp, type Op, type OpProgress } from '@/lib/ops';
 
-import { getBackoffDelayMs, getMonotonicTimeMs, MAX_BACKOFF_MS } from './backoff';
+import { getBackoffDelayMs, MAX_BACKOFF_MS } from './backoff';
 import { cancelObsoleteTextOps } from './maintenance';
+import { getMonotonicTimeMs } from './monotonicClock';
 import { sendOp } from './sendOp';
 import type { SyncContext } from './syncContext';
 

@@ -7,10 +7,11 @@ import { getRouteChanges, NO_ROUTE_CHANGES } from '@/lib/routeChanges';
 import { markRouteChanges, pruneRouteMarks } from '@/lib/routeMarks';
 import { getTimestamp } from '@/lib/time';
 
-import { getBackoffDelayMs, getMonotonicTimeMs } from './backoff';
+import { getBackoffDelayMs } from './backoff';
 import { coalesceCalls } from './concurrency';
 import { deliverNotices } from './deliverNotices';
 import { cleanUpClosedOrders } from './maintenance';
+import { getMonotonicTimeMs } from './monotonicClock';
 import type { SyncContext } from './syncContext';
 
 export interface OrderPuller {

@@ -1,7 +1,8 @@
 import type { PushMessage } from '@/api/types';
 import { SECOND_MS } from '@/lib/time';
 
-import { getBackoffDelayMs, getMonotonicTimeMs } from './backoff';
+import { getBackoffDelayMs } from './backoff';
+import { getMonotonicTimeMs } from './monotonicClock';
 
 const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
 /** The server sends a heartbeat every 25 s. */

@@ -3,8 +3,8 @@ import { ignoreRejection } from '@/lib/errors';
 import { isSharing } from '@/lib/shift';
 import { SECOND_MS } from '@/lib/time';
 
-import { getMonotonicTimeMs } from './backoff';
 import { coalesceCalls } from './concurrency';
+import { getMonotonicTimeMs } from './monotonicClock';
 import type { SyncContext } from './syncContext';
 
 const UPLOAD_INTERVAL_MS = 10 * SECOND_MS;

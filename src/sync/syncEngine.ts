@@ -1,8 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 
-import { getMonotonicTimeMs } from './backoff';
 import { detachTasks, waitForTasks } from './concurrency';
 import { cancelObsoleteTextOps, cleanUpClosedOrders } from './maintenance';
+import { getMonotonicTimeMs } from './monotonicClock';
 import { createOpSender } from './opSender';
 import { createOrderPuller } from './orderPuller';
 import type { PushGateway } from './pushGateway';

@@ -17,7 +17,17 @@ test.each([
   ['ios', 'https://maps.apple.com/directions?destination=36.5,-6.25&mode=driving&start=1'],
   ['android', 'google.navigation:q=36.5,-6.25&mode=d'],
 ])('%s opens its default app, offline', async (os, expectedUrl) => {
-  expect(await getOpenedUrl({ phone: { os } })).toBe(expectedUrl);
+  const phone = { os, installedApps: ['appleMaps', 'googleMaps'] };
+
+  expect(await getOpenedUrl({ phone })).toBe(expectedUrl);
+});
+
+test('Android opens Google Maps by a link that an installed Waze does not handle', async () => {
+  const phone = { os: 'android', installedApps: ['googleMaps', 'waze'] };
+
+  expect(await getOpenedUrl({ phone })).toBe(
+    'https://www.google.com/maps/dir/?api=1&destination=36.5,-6.25&travelmode=driving&dir_action=navigate',
+  );
 });
 
 test('coordinates keep their decimal points on a Spanish-locale phone', async () => {

@@ -45,6 +45,41 @@ test('a permission that is revoked later stops sharing', async () => {
   });
 });
 
+test('turning location services off in Quick Settings stops sharing', async () => {
+  const app = await startOnClock();
+
+  await app.setPhoneState({ locationAccess: 'servicesOff' });
+
+  expect(getSharingState(app).sharing).toBe(false);
+});
+
+describe('while storage writes fail, Stop sharing', () => {
+  async function stopSharingWithFailingWrites() {
+    const app = await startOnClock();
+    const [notification] = app.phone.getState().notifications;
+    app.phone.storage.failWrites();
+    app.phone.notifications.pressNotification(notification.id, 'stopSharing');
+    await flushPromises();
+    return app;
+  }
+
+  test('takes effect at once', async () => {
+    const app = await stopSharingWithFailingWrites();
+
+    expect(getSharingState(app)).toMatchObject({ sharing: false, isTrackingLocation: false });
+  });
+
+  test('is stored once writes succeed again', async () => {
+    const app = await stopSharingWithFailingWrites();
+
+    app.phone.storage.clearFailures();
+    await advanceTime(MINUTE_MS);
+    await app.restart();
+
+    expect(app.phone.getState().isTrackingLocation).toBe(false);
+  });
+});
+
 test('going off the clock stops sharing', async () => {
   const app = await startOnClock();
 

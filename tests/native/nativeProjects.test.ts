@@ -68,6 +68,7 @@ describe('the iOS project', () => {
       NSCameraUsageDescription: expect.stringContaining('proof-of-delivery photos'),
       NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('on the clock'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('on the clock'),
+      NSMotionUsageDescription: expect.stringContaining('does not read'),
       // A build phase of expo-dev-client deletes this string from a release build.
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
     });

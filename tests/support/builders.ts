@@ -89,6 +89,7 @@ export function buildServerOrder(overrides: Partial<ServerOrder> = {}): ServerOr
     total: 2160,
     dispatchNotes: null,
     trackingToken: 'token',
+    reopenedAt: null,
     updatedAt: START_TIME,
     revision: 1,
     timeOnSiteSeconds: 0,

@@ -26,7 +26,8 @@ describe('behind the navigation app, with no timers and no socket, a fix', () =>
     await app.setPhoneState({ isForeground: false });
     app.pushGateway.setReachable(false);
     jest.clearAllTimers();
-    await advanceTime(30 * SECOND_MS);
+    // While a phone sleeps, `Date.now` advances and `performance.now` does not.
+    jest.setSystemTime(Date.now() + 30 * SECOND_MS);
   }
 
   test('uploads a queued photo', async () => {

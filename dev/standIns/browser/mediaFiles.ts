@@ -30,4 +30,5 @@ export const browserMediaFiles: MediaFiles = {
       if (new URL(request.url).pathname.startsWith(`/${path}/`)) await cache.delete(request);
     }
   },
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
 };

@@ -57,6 +57,7 @@ export function createFakeMediaFiles(): FakeMediaFiles {
         if (path.startsWith(`${directoryPath}/`)) storedFiles.delete(path);
       }
     },
+    deleteTemporaryFile: async (uri) => void cacheFiles.delete(uri),
   };
   return mediaFiles;
 }

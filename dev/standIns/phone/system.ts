@@ -13,6 +13,11 @@ export function createFakeAppLifecycle(phone: PhoneStore): AppLifecycle {
       phone.subscribe((state, previousState) => {
         if (state.isForeground && !previousState.isForeground) listener();
       }),
+    // A change of access in the foreground stands for one made in Quick Settings.
+    onWindowFocus: (listener) =>
+      phone.subscribe((state, previousState) => {
+        if (state.isForeground && state.locationAccess !== previousState.locationAccess) listener();
+      }),
   };
 }
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ComponentType, ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { maxFontScales, palette, radii, sizes, space } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { Badge } from './Badge';
 import { Button } from './Button';
 import { ButtonPair } from './ButtonPair';
+import { ModalContainer, type DialogContainerProps } from './DialogContainer';
 import { ErrorText } from './ErrorText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -16,7 +17,7 @@ import { Text } from './Text';
 
 const LARGE_TILE_MIN_WIDTH_DP = 350;
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   icon: IconName;
   severity?: 'primary' | 'success' | 'danger';
   title: string;
@@ -25,6 +26,7 @@ interface ConfirmDialogProps {
   children?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
+  Container?: ComponentType<DialogContainerProps>;
   /** May be async. If it throws, the dialog stays open and shows the error. */
   onConfirm: () => unknown;
   /** Called on cancel, and after `onConfirm` succeeds. The caller then unmounts the dialog. */
@@ -40,6 +42,7 @@ export function ConfirmDialog({
   children,
   confirmLabel,
   cancelLabel = 'Cancel',
+  Container = ModalContainer,
   onConfirm,
   onClose,
 }: ConfirmDialogProps) {
@@ -58,14 +61,7 @@ export function ConfirmDialog({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={cancelDialog}
-    >
+    <Container label={title} onRequestClose={cancelDialog}>
       <View
         style={[styles.backdrop, { paddingTop: top + space.xl, paddingBottom: bottom + space.xl }]}
       >
@@ -119,7 +115,7 @@ export function ConfirmDialog({
           </View>
         </View>
       </View>
-    </Modal>
+    </Container>
   );
 }
 

@@ -1,4 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { createContext, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -22,7 +24,7 @@ interface SheetProps {
   children: ReactNode;
   /** Stays visible above the keyboard while `children` scroll. */
   footer?: ReactNode;
-  /** While true, closing the sheet asks first. */
+  /** While true, closing the sheet or leaving its screen asks first. */
   hasUnsavedInput?: boolean;
   discardTitle?: string;
   /** Called once the driver has closed the sheet. The caller then unmounts it. */
@@ -40,10 +42,11 @@ export function Sheet({
   onClose,
 }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
   const sheetRef = useRef<BottomSheet>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [discardRequest, setDiscardRequest] = useState<{ onDiscard: () => void } | null>(null);
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() - CLOSED_INDEX }));
 
@@ -53,11 +56,14 @@ export function Sheet({
 
   function requestClose(): void {
     Keyboard.dismiss();
-    if (hasUnsavedInput) setIsConfirmingDiscard(true);
+    if (hasUnsavedInput) setDiscardRequest({ onDiscard: closeSheet });
     else closeSheet();
   }
 
   useHardwareBack(requestClose);
+  usePreventRemove(hasUnsavedInput, ({ data }) =>
+    setDiscardRequest({ onDiscard: () => navigation.dispatch(data.action) }),
+  );
 
   return (
     <View
@@ -116,11 +122,11 @@ export function Sheet({
           {footer && <View style={styles.footerContent}>{footer}</View>}
         </View>
       </BottomSheet>
-      {isConfirmingDiscard && (
+      {discardRequest && (
         <DiscardDialog
           title={discardTitle}
-          onDiscard={closeSheet}
-          onClose={() => setIsConfirmingDiscard(false)}
+          onDiscard={discardRequest.onDiscard}
+          onClose={() => setDiscardRequest(null)}
         />
       )}
     </View>

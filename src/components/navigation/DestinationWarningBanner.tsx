@@ -8,7 +8,9 @@ import { playMediumHaptic } from '@/device/haptics';
 import { useAction } from '@/hooks/useAction';
 import { useDriver, useDriverState } from '@/hooks/useDriver';
 import { useOfferCopyAddress } from '@/hooks/useNavigateToStops';
-import { buildWarningNotice, findNewDestination } from '@/lib/notices';
+import { buildWarningNotice, listNewDestinations } from '@/lib/notices';
+
+const ACTION_LABELS = { addressChanged: 'Go to new address', removed: 'Go to next stop' };
 
 /** Shows the oldest warning only, so that several cannot push the list off the screen. */
 export function DestinationWarningBanner() {
@@ -17,17 +19,19 @@ export function DestinationWarningBanner() {
   const warnings = useDriverState((state) => state.marks.destinationWarnings);
   const [warning] = warnings;
   const destination = useDriverState(
-    ({ marks, openOrders }) =>
-      warning && findNewDestination(warning, openOrders, marks.skippedOrderIds),
+    ({ marks, openOrders }) => warning && listNewDestinations(warning, openOrders, marks)[0],
+  );
+  const notice = useDriverState(
+    ({ marks, openOrders }) => warning && buildWarningNotice(warning, openOrders, marks),
   );
   const dismissal = useAction((orderId: string) => dismissDestinationWarning(driver, orderId));
   const navigation = useAction(async (orderId: string, destinationId: string) => {
     playMediumHaptic();
     if (!(await navigateToNewDestination(driver, orderId))) offerCopyAddress(destinationId);
   });
-  if (!warning) return null;
+  if (!warning || !notice) return null;
 
-  const { title, body } = buildWarningNotice(warning, destination);
+  const { title, body } = notice;
   return (
     <Banner
       tone="danger"
@@ -36,7 +40,7 @@ export function DestinationWarningBanner() {
       body={body}
       action={
         destination && {
-          label: warning.type === 'removed' ? 'Go to next stop' : 'Go to new address',
+          label: warning.isLaterStop ? 'Update directions' : ACTION_LABELS[warning.type],
           icon: 'near-me',
           variant: 'primary',
           onPress: () => navigation.run(warning.orderId, destination.id),

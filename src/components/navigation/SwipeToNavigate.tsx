@@ -18,6 +18,8 @@ import { useNavigateToStops } from '@/hooks/useNavigateToStops';
 // A swipe leaves the app, so both distances are long enough that a slanted scroll is not one.
 const ACTIVATION_DISTANCE_DP = 20;
 const TRIGGER_DISTANCE_DP = 72;
+/** Keeps Android's back gesture, which begins at the screen's edge, from starting a swipe. */
+const EDGE_EXCLUSION_DP = { left: -24, right: -24 };
 
 /** Holds the id of the order that the current swipe began on, and null between swipes. */
 const SwipeContext = createContext<RefObject<string | null>>({ current: null });
@@ -62,6 +64,7 @@ export function SwipeToNavigate({ orderId, borderRadius, children }: SwipeToNavi
     <Swipeable
       ref={swipeableRef}
       containerStyle={{ borderRadius }}
+      hitSlop={EDGE_EXCLUSION_DP}
       dragOffsetFromLeftEdge={ACTIVATION_DISTANCE_DP}
       dragOffsetFromRightEdge={ACTIVATION_DISTANCE_DP}
       leftThreshold={TRIGGER_DISTANCE_DP}

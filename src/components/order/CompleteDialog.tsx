@@ -11,7 +11,7 @@ import { useDriver } from '@/hooks/useDriver';
 import { useReturnToRoute } from '@/hooks/useReturnToRoute';
 import { isClockedIn } from '@/lib/clock';
 import { formatCount } from '@/lib/format';
-import type { Order } from '@/lib/orders';
+import { isCurrentAttempt, type Order } from '@/lib/orders';
 
 import { IconLine } from './IconLine';
 
@@ -23,7 +23,10 @@ interface CompleteDialogProps {
 export function CompleteDialog({ order, onClose }: CompleteDialogProps) {
   const driver = useDriver();
   const returnToRoute = useReturnToRoute();
-  const signature = order.signatures.at(-1);
+  const photos = order.photos.filter(({ takenAt }) => isCurrentAttempt(order, takenAt));
+  const signature = order.signatures.findLast(({ capturedAt }) =>
+    isCurrentAttempt(order, capturedAt),
+  );
 
   async function completeDelivery(): Promise<void> {
     await completeOrder(driver, order.id);
@@ -42,7 +45,7 @@ export function CompleteDialog({ order, onClose }: CompleteDialogProps) {
       onClose={onClose}
     >
       <Card style={styles.proof}>
-        <CountLine icon="photo-camera" noun="photo" count={order.photos.length} />
+        <CountLine icon="photo-camera" noun="photo" count={photos.length} />
         <IconLine
           icon="draw"
           text={signature ? `Signed by ${signature.signerName}` : 'No signature'}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { markUndeliverable } from '@/actions/outcomes';
@@ -29,21 +29,30 @@ export function UndeliverableSheet({ order, onClose }: UndeliverableSheetProps) 
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [reasonCode, setReasonCode] = useState<ReasonCode>('CustomerAbsent');
   const [reasonText, setReasonText] = useState('');
+  const [isSaved, setIsSaved] = useState(false);
   const reasonError = getReasonError(reasonCode, reasonText);
   const hasText = reasonText.trim() !== '';
 
   async function saveOutcome(): Promise<void> {
     await markUndeliverable(driver, order.id, reasonCode, reasonText);
     playMediumHaptic();
+    setIsSaved(true);
+  }
+
+  const leaveOrder = useEffectEvent(() => {
     onClose();
     returnToRoute(`Order #${order.orderNumber} marked unable to deliver`);
-  }
+  });
+  // The sheet must render without unsaved input before the screen is removed.
+  useEffect(() => {
+    if (isSaved) leaveOrder();
+  }, [isSaved]);
 
   return (
     <Sheet
       title="Unable to deliver"
       subtitle={isKeyboardVisible ? REASON_LABELS[reasonCode] : formatOrderCaption(order)}
-      hasUnsavedInput={hasText}
+      hasUnsavedInput={hasText && !isSaved}
       discardTitle="Discard this reason?"
       footer={
         <SaveButton

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ModalContainer } from '@/components/core/DialogContainer';
 import { IconButton } from '@/components/core/IconButton';
 import { Screen } from '@/components/core/Screen';
 import { ScreenFooter } from '@/components/core/ScreenFooter';
@@ -41,14 +42,7 @@ export function MediaViewer({ records, initialIndex, onClose }: MediaViewerProps
     .onEnd(({ translationX }) => moveIndex(translationX < 0 ? 1 : -1));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalContainer label={title} onRequestClose={onClose}>
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Screen onAccessibilityEscape={onClose}>
@@ -79,7 +73,7 @@ export function MediaViewer({ records, initialIndex, onClose }: MediaViewerProps
           </ScreenFooter>
         </Screen>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalContainer>
   );
 }
 

@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addPhoto } from '@/actions/media';
 import { palette } from '@/constants/theme';
 import { playMediumHaptic } from '@/device/haptics';
 import { useDriver } from '@/hooks/useDriver';
+import { detachTasks } from '@/sync/concurrency';
 
 import { CaptureFooter } from './CaptureFooter';
 
@@ -22,6 +24,11 @@ interface PhotoReviewProps {
 
 export function PhotoReview({ photo, onClose }: PhotoReviewProps) {
   const driver = useDriver();
+
+  // Saved or not, the camera's full-size file is of no use after the review.
+  useEffect(() => {
+    return () => detachTasks(driver.device.mediaFiles.deleteTemporaryFile(photo.uri));
+  }, [driver, photo.uri]);
 
   async function savePhoto(): Promise<void> {
     await addPhoto(driver, photo);

@@ -1,12 +1,12 @@
 import { logOut } from '@/actions/signOut';
 import { Banner } from '@/components/core/Banner';
-import { ConfirmDialog } from '@/components/core/ConfirmDialog';
+import { ConfirmDialog, type ConfirmDialogProps } from '@/components/core/ConfirmDialog';
 import { useDriverState } from '@/hooks/useDriver';
 import { useServices } from '@/hooks/useServices';
 import { formatCount } from '@/lib/format';
 import { selectUnsentOpCount } from '@/store/selectors';
 
-export function LogOutDialog({ onClose }: { onClose: () => void }) {
+export function LogOutDialog(dialogProps: Pick<ConfirmDialogProps, 'Container' | 'onClose'>) {
   const services = useServices();
   const unsentOpCount = useDriverState(selectUnsentOpCount);
   const isOnline = useDriverState((state) => state.isOnline);
@@ -26,7 +26,7 @@ export function LogOutDialog({ onClose }: { onClose: () => void }) {
       }
       confirmLabel="Log out"
       onConfirm={() => logOut(services)}
-      onClose={onClose}
+      {...dialogProps}
     >
       {!isOnline && (
         <Banner

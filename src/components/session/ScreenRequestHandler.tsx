@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { clearScreenRequest } from '@/actions/notices';
+import { OverlayContainer } from '@/components/core/DialogContainer';
 import { useDriver, useDriverState } from '@/hooks/useDriver';
 
 import { LogOutDialog } from './LogOutDialog';
@@ -20,5 +21,5 @@ export function ScreenRequestHandler() {
   }, [driver, request, router]);
 
   if (request?.screen !== 'logOutWarning') return null;
-  return <LogOutDialog onClose={() => clearScreenRequest(driver)} />;
+  return <LogOutDialog Container={OverlayContainer} onClose={() => clearScreenRequest(driver)} />;
 }

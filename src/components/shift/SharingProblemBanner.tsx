@@ -4,6 +4,7 @@ import { Button } from '@/components/core/Button';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { radii, space, tones } from '@/constants/theme';
+import type { DeviceInfo } from '@/device/deviceInfo';
 import { useAction } from '@/hooks/useAction';
 import { useDriver, useDriverState } from '@/hooks/useDriver';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -14,6 +15,7 @@ import { BACKGROUND_ACCESS_LABELS } from './SharingExplanationDialog';
 const ACCESSIBLE_ACTION_NAMES = {
   Resume: 'Resume sharing',
   Allow: 'Allow location',
+  'Turn on': 'Turn on location services',
   Settings: 'Open phone settings',
 };
 
@@ -23,8 +25,8 @@ interface BannerContent {
   actionLabel: keyof typeof ACCESSIBLE_ACTION_NAMES;
 }
 
-function getBannerContent(problem: SharingProblem, accessLabel: string): BannerContent {
-  const accessHint = `Set it to “${accessLabel}”.`;
+function getBannerContent(problem: SharingProblem, os: DeviceInfo['os']): BannerContent {
+  const accessHint = `Set it to “${BACKGROUND_ACCESS_LABELS[os]}”.`;
   switch (problem) {
     case 'stopped':
       return { title: 'Sharing stopped', body: 'Dispatch can’t see you.', actionLabel: 'Resume' };
@@ -48,7 +50,8 @@ function getBannerContent(problem: SharingProblem, accessLabel: string): BannerC
       return {
         title: 'Location services off',
         body: 'Turn them on to share.',
-        actionLabel: 'Settings',
+        // Android has a dialog for this, and its settings page for the app has no such switch.
+        actionLabel: os === 'android' ? 'Turn on' : 'Settings',
       };
   }
 }
@@ -61,7 +64,7 @@ export function SharingProblemBanner({ onRequestSharing }: { onRequestSharing: (
   const openSettings = useAction(() => device.links.openSystemSettings()).run;
   if (problem === null) return null;
 
-  const content = getBannerContent(problem, BACKGROUND_ACCESS_LABELS[device.info.os]);
+  const content = getBannerContent(problem, device.info.os);
   return (
     <View style={styles.banner}>
       {!isCompact && <Icon name="location-off" size={20} color="warning" />}

@@ -49,5 +49,5 @@ export function listStopNames(): string[] {
 export function getDirectionsUrl(destination: string): string {
   return Platform.OS === 'ios'
     ? `https://maps.apple.com/directions?destination=${destination}&mode=driving&start=1`
-    : `google.navigation:q=${destination}&mode=d`;
+    : `https://www.google.com/maps/dir/?api=1&destination=${destination}&travelmode=driving&dir_action=navigate`;
 }

@@ -77,7 +77,7 @@ describe('the location banner', () => {
     ['servicesOff', 'Location services off'],
   ] as const)('links to the system settings when access is %s', async (locationAccess, title) => {
     const { app, user } = await renderApp({
-      phone: { locationAccess },
+      phone: { locationAccess, os: 'ios' },
       prepare: (app) => goOnClock(app.driver),
     });
     expect(screen.getByText(title)).toBeOnTheScreen();
@@ -85,6 +85,19 @@ describe('the location banner', () => {
     await user.press(getButton('Open phone settings'));
 
     expect(app.phone.getState().openedUrls).toEqual(['app-settings:']);
+  });
+
+  test('asks Android to turn location services on', async () => {
+    const { app, user } = await renderApp({
+      phone: { locationAccess: 'servicesOff', os: 'android' },
+      prepare: (app) => goOnClock(app.driver),
+    });
+    const requestAccess = jest.spyOn(app.phone.location, 'requestAccess');
+
+    await user.press(getButton('Turn on location services'));
+    await user.press(getButton('Continue'));
+
+    expect(requestAccess).toHaveBeenCalledTimes(1);
   });
 
   test('appears when the permission is revoked during the shift', async () => {

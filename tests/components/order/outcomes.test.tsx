@@ -27,6 +27,16 @@ describe('Complete', () => {
     expect(screen.getByText('Signed by Pat Lee')).toBeOnTheScreen();
   });
 
+  test('leaves out proof from before the order was reopened', async () => {
+    const order = { reopenedAt: '2026-03-10T10:30:00Z' };
+    const { pressButton } = await renderOrder(order, { prepare: attachProof });
+
+    await pressButton('Complete');
+
+    expect(screen.getByText('No photos')).toBeOnTheScreen();
+    expect(screen.getByText('No signature')).toBeOnTheScreen();
+  });
+
   test('says when no proof is attached', async () => {
     const { pressButton } = await renderOrder();
 

@@ -42,6 +42,15 @@ describe('capture', () => {
     expect(getServerOrder().photos).toHaveLength(2);
   });
 
+  test.each(['Use photo', 'Retake'])('%s leaves no file in the cache', async (buttonName) => {
+    const { app, pressButton } = await startCamera();
+
+    await pressButton('Take photo');
+    await pressButton(buttonName);
+
+    expect(app.phone.mediaFiles.cacheFiles.size).toBe(0);
+  });
+
   test('Retake returns to the camera and saves nothing', async () => {
     const { pressButton, getServerOrder } = await startCamera();
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { OTHER_DRIVER_ID, START_TIME } from '../../support/builders';
 import { runInAct } from '../../support/renderApp';
@@ -68,6 +69,14 @@ test('closing a draft asks first', async () => {
   const { pressButton } = await draftNote('Dog in yard');
 
   await pressButton('Close');
+
+  expect(screen.getByText('Discard this note?')).toBeOnTheScreen();
+});
+
+test('leaving the order with a draft asks first', async () => {
+  await draftNote('Dog in yard');
+
+  await runInAct(() => router.back());
 
   expect(screen.getByText('Discard this note?')).toBeOnTheScreen();
 });
