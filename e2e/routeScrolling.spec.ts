@@ -105,7 +105,8 @@ test('skipping keeps the next stop’s Navigate button in view on a small phone'
   await page.setViewportSize({ width: 320, height: 568 });
 
   for (const nextName of ['Customer 2', 'Customer 3', 'Customer 4']) {
-    await page.getByRole('button', { name: 'Skip for now' }).click();
+    // The app takes two quick presses for a double tap.
+    await page.getByRole('button', { name: 'Skip for now' }).click({ delay: 400 });
 
     await expect(getStop(page, nextName)).toContainText('Next stop');
     await expect(getNavigateButton(page, nextName)).toBeInViewport({ ratio: 1 });
