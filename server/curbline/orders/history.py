@@ -4,10 +4,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, any_, bindparam, select
+from sqlalchemy import Select, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.orders.enums import ClockEventType
@@ -23,12 +23,13 @@ from curbline.orders.history_models import (
 
 RecordT = TypeVar("RecordT", bound=HistoryRecord)
 
-RECORD_QUERIES: dict[type[HistoryRecord], Executable] = {
+RECORD_QUERIES: dict[type[HistoryRecord], Select[Any]] = {
     model: select(model)
     .where(model.order_id == any_(bindparam("order_ids")))
     .order_by(model.insertion_index)
     for model in (Note, Photo, Signature, ClockEvent, Outcome, CustomerMessage)
 }
+HAS_RECORDS_QUERY = select(*(query.exists() for query in RECORD_QUERIES.values()))
 
 
 @dataclass
@@ -53,12 +54,21 @@ async def get_order_histories(
 ) -> dict[UUID, OrderHistory]:
     if not order_ids:
         return {}
-    notes = await get_records_by_order(session, Note, order_ids)
-    photos = await get_records_by_order(session, Photo, order_ids)
-    signatures = await get_records_by_order(session, Signature, order_ids)
-    clock_events = await get_records_by_order(session, ClockEvent, order_ids)
-    outcomes = await get_records_by_order(session, Outcome, order_ids)
-    messages = await get_records_by_order(session, CustomerMessage, order_ids)
+    # Open orders have few kinds of record, so this query usually saves several others.
+    result = await session.execute(HAS_RECORDS_QUERY, {"order_ids": order_ids})
+    has_records = dict(zip(RECORD_QUERIES, result.one(), strict=True))
+
+    async def load_records(model: type[RecordT]) -> defaultdict[UUID, list[RecordT]]:
+        if not has_records[model]:
+            return defaultdict(list)
+        return await get_records_by_order(session, model, order_ids)
+
+    notes = await load_records(Note)
+    photos = await load_records(Photo)
+    signatures = await load_records(Signature)
+    clock_events = await load_records(ClockEvent)
+    outcomes = await load_records(Outcome)
+    messages = await load_records(CustomerMessage)
     return {
         order_id: OrderHistory(
             notes=notes[order_id],
