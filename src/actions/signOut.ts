@@ -46,7 +46,7 @@ async function finishWork(driver: DriverServices): Promise<void> {
   await goOffClock(driver);
   if (driver.store.getState().isOnline) {
     driver.sync.retryOps();
-    await driver.sync.syncWithin(FINAL_SYNC_TIMEOUT_MS);
+    await driver.sync.syncPendingWork(FINAL_SYNC_TIMEOUT_MS);
   }
   // The logout request ends the shift. Sent at the next sign-in, this change could end a later one.
   await driver.store.updateData(({ shift }) => ({ shift: { ...shift, unsentChangeAt: null } }));

@@ -1,4 +1,5 @@
 import {
+  HttpStatusCode,
   isAxiosError,
   type AxiosError,
   type AxiosInstance,
@@ -10,9 +11,6 @@ import { RejectionError, TransientError } from '@/lib/errors';
 import { postRefresh } from './auth';
 import { createHttpClient, type HttpOptions } from './http';
 import type { Session } from './types';
-
-const STATUS_UNAUTHORIZED = 401;
-const STATUS_FORBIDDEN = 403;
 
 interface ApiClientOptions extends HttpOptions {
   getSession(): Session;
@@ -28,7 +26,7 @@ export interface ApiClient {
 }
 
 function isUnauthorized(error: unknown): error is AxiosError {
-  return isAxiosError(error) && error.response?.status === STATUS_UNAUTHORIZED;
+  return isAxiosError(error) && error.response?.status === HttpStatusCode.Unauthorized;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -51,7 +49,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       await options.saveSession(session);
     } catch (error) {
       if (!(error instanceof RejectionError)) throw error;
-      if (error.status === STATUS_UNAUTHORIZED || error.status === STATUS_FORBIDDEN) {
+      if (
+        error.status === HttpStatusCode.Unauthorized ||
+        error.status === HttpStatusCode.Forbidden
+      ) {
         options.onSessionExpired();
       }
       // The server refused the session, not the request that needed it.

@@ -1,5 +1,6 @@
 import {
   create,
+  HttpStatusCode,
   isAxiosError,
   type AxiosAdapter,
   type AxiosInstance,
@@ -13,8 +14,6 @@ import { SECOND_MS } from '@/lib/time';
 import type { ErrorBody } from './types';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
-const STATUS_NO_CONTENT = 204;
-const STATUS_REQUEST_TIMEOUT = 408;
 
 export interface HttpOptions {
   apiUrl: string;
@@ -46,7 +45,7 @@ function classifyError(error: unknown): unknown {
   }
   const { status, data } = error.response;
   if (status >= 500) return new TransientError('server_error');
-  if (status === STATUS_REQUEST_TIMEOUT) return new TransientError('timeout');
+  if (status === HttpStatusCode.RequestTimeout) return new TransientError('timeout');
   if (!isErrorBody(data)) return new TransientError('unexpected_response');
   return new RejectionError(status, data.code, data.secondsRemaining);
 }
@@ -82,5 +81,5 @@ export async function requestNoContent(
   client: AxiosInstance,
   config: AxiosRequestConfig,
 ): Promise<void> {
-  await sendRequest(client, config, ({ status }) => status === STATUS_NO_CONTENT);
+  await sendRequest(client, config, ({ status }) => status === HttpStatusCode.NoContent);
 }

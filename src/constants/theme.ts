@@ -77,7 +77,6 @@ export const gradientStops = {
 /** Values for the `boxShadow` style. */
 export const boxShadows = {
   primary: '0 4px 16px rgba(0, 102, 255, 0.35)',
-  logo: '0 6px 36px rgba(0, 102, 255, 0.5)',
   floating: '0 8px 24px rgba(0, 0, 0, 0.5)',
 } as const;
 
@@ -87,7 +86,7 @@ export const radii = { sm: 12, md: 16, lg: 20, card: 24, sheet: 26, hero: 32, pi
 
 export const sizes = { touchTarget: 48, largeControl: 54, maxOverlayWidth: 440 } as const;
 
-export const durationsMs = { fast: 150, normal: 220 } as const;
+export const durationsMs = { normal: 220 } as const;
 
 /** Limits on the system font scale. Text that is already large, or cannot wrap, grows less. */
 export const maxFontScales = { body: 2, heading: 1.5, compact: 1.3 } as const;

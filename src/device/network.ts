@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import axios from 'axios';
+import axios, { HttpStatusCode } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
 import { SECOND_MS } from '@/lib/time';
@@ -9,7 +9,6 @@ import type { AppLifecycle } from './appLifecycle';
 const PROBE_TIMEOUT_MS = 15 * SECOND_MS;
 const ONLINE_PROBE_INTERVAL_MS = 60 * SECOND_MS;
 const OFFLINE_PROBE_INTERVAL_MS = 5 * SECOND_MS;
-const STATUS_NO_CONTENT = 204;
 
 /** Whether the server is reachable. An unknown state counts as online. */
 export interface Network {
@@ -23,7 +22,7 @@ export interface Network {
 /** A captive portal answers too, but not with 204. */
 function checkServerHealth(apiUrl: string, signal: AbortSignal): Promise<boolean> {
   return axios.head('/health', { baseURL: apiUrl, timeout: PROBE_TIMEOUT_MS, signal }).then(
-    ({ status }) => status === STATUS_NO_CONTENT,
+    ({ status }) => status === HttpStatusCode.NoContent,
     () => false,
   );
 }

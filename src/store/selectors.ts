@@ -41,6 +41,11 @@ export function selectIsRouteLoaded(state: DriverState): boolean {
   return state.route.revision !== null;
 }
 
+/** Whether the first pull is still expected to arrive, so that a screen shows its skeleton. */
+export function selectIsRouteLoading(state: DriverState): boolean {
+  return !selectIsRouteLoaded(state) && state.isOnline && !state.hasPullFailed;
+}
+
 export function selectSyncStatus(state: DriverState): SyncStatus {
   if (!state.isOnline) return 'offline';
   if (selectPendingOpCount(state) > 0) return 'syncing';

@@ -1,3 +1,5 @@
+import { HttpStatusCode } from 'axios';
+
 import { uploadMedia } from '@/api/media';
 import { postCustomerMessage } from '@/api/messages';
 import { postOp } from '@/api/ops';
@@ -7,13 +9,11 @@ import { updateOp, type Op } from '@/lib/ops';
 
 import type { SyncContext } from './syncContext';
 
-const STATUS_GONE = 410;
-
 async function uploadOpFile(context: SyncContext, op: Op & { kind: MediaKind }): Promise<string> {
   const { api, device, driverId, store } = context;
   const path = getMediaPath(driverId, op.kind, { id: op.id, orderId: op.payload.orderId });
   const body = await device.mediaFiles.createUploadBody(path, MEDIA_FORMATS[op.kind].contentType);
-  if (body === null) throw new RejectionError(STATUS_GONE, 'media_file_missing');
+  if (body === null) throw new RejectionError(HttpStatusCode.Gone, 'media_file_missing');
 
   const remoteKey = await uploadMedia(api, body);
   await store.updateData(({ ops }) => ({ ops: updateOp(ops, op.id, { remoteKey }) }));

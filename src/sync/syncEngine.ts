@@ -25,7 +25,7 @@ export interface SyncEngine {
   /** Waits up to `timeoutMs` for the server to acknowledge the shift change. Never rejects. */
   flushShiftChange(timeoutMs: number): Promise<void>;
   /** Sends what is due for up to `timeoutMs`, whatever the network state says. Never rejects. */
-  syncWithin(timeoutMs: number): Promise<void>;
+  syncPendingWork(timeoutMs: number): Promise<void>;
 }
 
 interface SyncEngineOptions {
@@ -132,7 +132,7 @@ export function createSyncEngine(context: SyncContext, options: SyncEngineOption
     return waitForTasks([shiftUploader.uploadShiftChange()], timeoutMs);
   }
 
-  function syncWithin(timeoutMs: number): Promise<void> {
+  function syncPendingWork(timeoutMs: number): Promise<void> {
     const deadlineMs = getMonotonicTimeMs() + timeoutMs;
     pushGateway.checkConnection();
     const tasks = [
@@ -145,5 +145,12 @@ export function createSyncEngine(context: SyncContext, options: SyncEngineOption
     return waitForTasks(tasks, timeoutMs);
   }
 
-  return { start, stop, pullOrders: puller.pullOrders, retryOps, flushShiftChange, syncWithin };
+  return {
+    start,
+    stop,
+    pullOrders: puller.pullOrders,
+    retryOps,
+    flushShiftChange,
+    syncPendingWork,
+  };
 }

@@ -7,5 +7,5 @@ export const BACKGROUND_SYNC_TIMEOUT_MS = 10 * SECOND_MS;
 
 export async function handleBackgroundSync(services: Services): Promise<void> {
   const driver = await restoreSession(services);
-  await driver?.sync.syncWithin(BACKGROUND_SYNC_TIMEOUT_MS);
+  await driver?.sync.syncPendingWork(BACKGROUND_SYNC_TIMEOUT_MS);
 }

@@ -21,7 +21,7 @@ export async function handleLocationFixes(services: Services, fixes: Ping[]): Pr
   }
   await driver.store.updateData(({ shift }) => ({ shift: recordFixes(shift, fixes) }));
   await Promise.all([
-    driver.sync.syncWithin(BACKGROUND_SYNC_TIMEOUT_MS),
+    driver.sync.syncPendingWork(BACKGROUND_SYNC_TIMEOUT_MS),
     restoreSharingNotification(driver),
   ]);
 }

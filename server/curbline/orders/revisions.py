@@ -36,6 +36,18 @@ class OrderChange:
     previous_driver_id: UUID | None
     """The order's `assigned_driver_id` before the change."""
 
+    @property
+    def is_assignment_changed(self) -> bool:
+        return self.previous_driver_id != self.order.assigned_driver_id
+
+    @property
+    def removed_driver_id(self) -> UUID | None:
+        return self.previous_driver_id if self.is_assignment_changed else None
+
+    @property
+    def added_driver_id(self) -> UUID | None:
+        return self.order.assigned_driver_id if self.is_assignment_changed else None
+
 
 def resolve_cursor(tenant: Tenant, since: int) -> int:
     """Restart from 0 if `since` is ahead of the tenant, as it is after restoring a backup."""
@@ -94,11 +106,10 @@ async def _record_assignments(
     assignments = []
     for change in changes:
         order_id = change.order.id
-        previous_id, current_id = change.previous_driver_id, change.order.assigned_driver_id
-        if previous_id and previous_id != current_id:
-            assignments.append({"order_id": order_id, "driver_id": previous_id, "ended_at": now})
-        if current_id and current_id != previous_id:
-            assignments.append({"order_id": order_id, "driver_id": current_id, "ended_at": None})
+        if driver_id := change.removed_driver_id:
+            assignments.append({"order_id": order_id, "driver_id": driver_id, "ended_at": now})
+        if driver_id := change.added_driver_id:
+            assignments.append({"order_id": order_id, "driver_id": driver_id, "ended_at": None})
     if assignments:
         await session.execute(UPSERT_ASSIGNMENTS, assignments)
 
@@ -107,13 +118,12 @@ def _group_push_messages(changes: Sequence[OrderChange]) -> dict[UUID, list[Push
     messages_by_driver = defaultdict(list)
     for change in changes:
         order_id = change.order.id
-        previous_id, current_id = change.previous_driver_id, change.order.assigned_driver_id
-        if previous_id and previous_id != current_id:
-            messages_by_driver[previous_id].append(PushMessage(type="removed", order_id=order_id))
-        if current_id and current_id != previous_id:
-            messages_by_driver[current_id].append(PushMessage(type="assigned", order_id=order_id))
-        if current_id and current_id == previous_id:
-            messages_by_driver[current_id].append(ROUTE_CHANGED_MESSAGE)
+        if driver_id := change.removed_driver_id:
+            messages_by_driver[driver_id].append(PushMessage(type="removed", order_id=order_id))
+        if driver_id := change.added_driver_id:
+            messages_by_driver[driver_id].append(PushMessage(type="assigned", order_id=order_id))
+        elif driver_id := change.order.assigned_driver_id:
+            messages_by_driver[driver_id].append(ROUTE_CHANGED_MESSAGE)
     return messages_by_driver
 
 

@@ -7,7 +7,7 @@ import { Icon, TONE_ICONS, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-interface BannerProps {
+export interface BannerProps {
   tone: Tone;
   title: string;
   body?: string;

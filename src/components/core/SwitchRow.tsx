@@ -11,11 +11,10 @@ const TRACK_COLORS = { false: palette.controlOff, true: palette.success };
 interface SwitchRowProps extends ListRowContent {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabledReason?: string | null;
 }
 
 /** The whole row is the control; the native switch only displays `value`. */
-export function SwitchRow({ value, onChange, disabledReason, ...content }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
   function toggleValue(): void {
     playLightHaptic();
     onChange(!value);
@@ -28,7 +27,6 @@ export function SwitchRow({ value, onChange, disabledReason, ...content }: Switc
       accessibilityHint={content.subtitle}
       aria-checked={value}
       onPress={toggleValue}
-      disabledReason={disabledReason}
     >
       <ListRow
         {...content}

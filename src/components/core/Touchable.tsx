@@ -22,17 +22,11 @@ export interface ControlProps {
 
 type StateProps = Pick<
   AccessibilityProps,
-  | 'aria-busy'
-  | 'aria-checked'
-  | 'aria-expanded'
-  | 'aria-selected'
-  | 'accessibilityHint'
-  | 'accessibilityActions'
-  | 'onAccessibilityAction'
+  'aria-busy' | 'aria-checked' | 'aria-expanded' | 'aria-selected' | 'accessibilityHint'
 >;
 
 interface TouchableProps extends ControlProps, StateProps {
-  role?: 'button' | 'link' | 'switch' | 'tab' | 'radio' | 'checkbox';
+  role?: 'button' | 'switch' | 'tab' | 'radio';
   /** Layout within the parent: flex, margin, alignSelf, position. */
   containerStyle?: StyleProp<ViewStyle>;
   /** Appearance, and the layout of `children`. */

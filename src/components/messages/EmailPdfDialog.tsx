@@ -1,6 +1,6 @@
 import { sendCustomerMessage } from '@/actions/customerContact';
-import { Banner } from '@/components/core/Banner';
 import { ConfirmDialog } from '@/components/core/ConfirmDialog';
+import { OfflineBanner } from '@/components/core/OfflineBanner';
 import { Text } from '@/components/core/Text';
 import { playMediumHaptic } from '@/device/haptics';
 import { useDriver, useDriverState } from '@/hooks/useDriver';
@@ -42,14 +42,7 @@ export function EmailPdfDialog({ order, onClose }: EmailPdfDialogProps) {
           {order.customerEmail}
         </Text>
       </MessagePreview>
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off"
-          title="You’re offline"
-          body="The email goes out when you reconnect."
-        />
-      )}
+      {!isOnline && <OfflineBanner body="The email goes out when you reconnect." />}
     </ConfirmDialog>
   );
 }

@@ -1,6 +1,7 @@
 import { sendCustomerMessage } from '@/actions/customerContact';
 import { Banner } from '@/components/core/Banner';
 import { ConfirmDialog } from '@/components/core/ConfirmDialog';
+import { OfflineBanner } from '@/components/core/OfflineBanner';
 import { Text } from '@/components/core/Text';
 import { playMediumHaptic } from '@/device/haptics';
 import { useDriver, useDriverState } from '@/hooks/useDriver';
@@ -47,14 +48,7 @@ export function SendTextDialog({ order, onClose }: SendTextDialogProps) {
           ))}
         </Text>
       </MessagePreview>
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off"
-          title="You’re offline"
-          body="The text goes out if you reconnect within 15 minutes."
-        />
-      )}
+      {!isOnline && <OfflineBanner body="The text goes out if you reconnect within 15 minutes." />}
       {!isSharingLocation && (
         <Banner
           tone="neutral"

@@ -10,7 +10,7 @@ import { Skeleton } from '@/components/core/Skeleton';
 import { radii } from '@/constants/theme';
 import { useDriverState } from '@/hooks/useDriver';
 import type { Order } from '@/lib/orders';
-import { selectIsRouteLoaded } from '@/store/selectors';
+import { selectIsRouteLoading } from '@/store/selectors';
 
 const SKELETON_HEIGHTS_DP = [128, 76, 210];
 
@@ -25,9 +25,7 @@ export function OrderLoader({ renderScreen }: { renderScreen: (order: Order) => 
 
 function MissingOrderScreen() {
   const router = useRouter();
-  const isLoading = useDriverState(
-    (state) => !selectIsRouteLoaded(state) && state.isOnline && !state.hasPullFailed,
-  );
+  const isLoading = useDriverState(selectIsRouteLoading);
   return (
     <Screen>
       <ScreenHeader title="Order" />

@@ -6,7 +6,7 @@ import { useDriverState } from '@/hooks/useDriver';
 import { useRefreshRoute } from '@/hooks/useRefreshRoute';
 import type { RouteView } from '@/hooks/useRouteView';
 import { countDoneStops } from '@/lib/routeProgress';
-import { selectIsRouteLoaded } from '@/store/selectors';
+import { selectIsRouteLoaded, selectIsRouteLoading } from '@/store/selectors';
 
 import { RouteSkeleton } from './RouteSkeleton';
 
@@ -25,9 +25,9 @@ export function RouteEmptyState({ view }: { view: RouteView }) {
 }
 
 function EmptyStateContent({ view }: { view: RouteView }) {
+  const isLoading = useDriverState(selectIsRouteLoading);
   const isLoaded = useDriverState(selectIsRouteLoaded);
   const isOnline = useDriverState((state) => state.isOnline);
-  const hasPullFailed = useDriverState((state) => state.hasPullFailed);
   const hasDoneStops = useDriverState((state) => countDoneStops(state.closedOrders) > 0);
   const refresh = useRefreshRoute();
   const refreshProps = {
@@ -36,7 +36,7 @@ function EmptyStateContent({ view }: { view: RouteView }) {
     onPress: refresh.run,
   } as const;
 
-  if (!isLoaded && isOnline && !hasPullFailed) return <RouteSkeleton />;
+  if (isLoading) return <RouteSkeleton />;
 
   if (!isLoaded) {
     return (

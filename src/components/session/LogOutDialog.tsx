@@ -1,6 +1,6 @@
 import { logOut } from '@/actions/signOut';
-import { Banner } from '@/components/core/Banner';
 import { ConfirmDialog, type ConfirmDialogProps } from '@/components/core/ConfirmDialog';
+import { OfflineBanner } from '@/components/core/OfflineBanner';
 import { useDriverState } from '@/hooks/useDriver';
 import { useServices } from '@/hooks/useServices';
 import { formatCount } from '@/lib/format';
@@ -28,14 +28,7 @@ export function LogOutDialog(dialogProps: Pick<ConfirmDialogProps, 'Container' |
       onConfirm={() => logOut(services)}
       {...dialogProps}
     >
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off"
-          title="You’re offline"
-          body="You’ll need a connection to sign in again."
-        />
-      )}
+      {!isOnline && <OfflineBanner body="You’ll need a connection to sign in again." />}
     </ConfirmDialog>
   );
 }

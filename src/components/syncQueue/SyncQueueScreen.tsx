@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { retryAllOps } from '@/actions/syncQueue';
-import { Banner } from '@/components/core/Banner';
 import { Button } from '@/components/core/Button';
 import { EmptyState } from '@/components/core/EmptyState';
+import { OfflineBanner } from '@/components/core/OfflineBanner';
 import { Screen } from '@/components/core/Screen';
 import { ScreenFooter } from '@/components/core/ScreenFooter';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
@@ -68,10 +68,7 @@ export function SyncQueueScreen() {
         recycleItems
         ListHeaderComponent={
           isOnline ? null : (
-            <Banner
-              tone="warning"
-              icon="cloud-off"
-              title="You’re offline"
+            <OfflineBanner
               body="Pending work sends by itself when you reconnect."
               style={styles.banner}
             />

@@ -31,13 +31,13 @@ test('a photo taken offline is marked as not sent', async () => {
 });
 
 test('a photo that only the server has loads on reconnect', async () => {
-  async function prepare(app) {
+  async function addServerOnlyPhotoAndGoOffline(app) {
     await addPhotos(app, 1);
     await flushPromises();
     app.phone.mediaFiles.storedFiles.clear();
     await goOffline(app);
   }
-  const { app, pressButton } = await renderOrder({}, { prepare });
+  const { app, pressButton } = await renderOrder({}, { prepare: addServerOnlyPhotoAndGoOffline });
   await pressButton('Photo 1');
   expect(screen.getByText('This photo isn’t on your phone')).toBeOnTheScreen();
 
